@@ -1,0 +1,85 @@
+import type {
+  CountedRun,
+  DropReason,
+  DroppedWorkout,
+} from '../../models/history';
+import {isTooSlow} from '../pace';
+import {totalsOf} from '../totals';
+import {holdsMostOf} from './copies';
+import {
+  liesMostlyIn,
+  overlappingIndexes,
+  startSlackMs,
+  windowMs,
+} from './windows';
+
+/** Makes `winner` remember the losers, and whatever was dropped for them. */
+export function dropInFavourOf(
+  winner: CountedRun,
+  losers: readonly CountedRun[],
+  reason: DropReason,
+) {
+  const dropped = new Map<CountedRun, DroppedWorkout>();
+  winner.dropped.forEach(entry => dropped.set(entry.workout, entry));
+  for (const loser of losers) {
+    dropped.set(loser, {workout: loser, reason});
+    loser.dropped.forEach(({workout}) =>
+      dropped.set(workout, {workout, reason}),
+    );
+  }
+  winner.dropped = [...dropped.values()];
+}
+
+function reasonToDrop(run: CountedRun, parts: CountedRun[]): DropReason | null {
+  if (isTooSlow(run)) {
+    return 'leftRunning';
+  }
+  const hasTheOnlyRoute = run.hasRoute && !parts.some(part => part.hasRoute);
+  return holdsMostOf(totalsOf(parts).distanceM, run.distanceM) &&
+    !hasTheOnlyRoute
+    ? 'covered'
+    : null;
+}
+
+/** Settles recordings that lie inside one another. Takes and gives runs sorted by start. */
+export function resolveNested(runs: CountedRun[]): CountedRun[] {
+  const contested = overlappingIndexes(runs).sort(
+    (a, b) => windowMs(runs[a]!) - windowMs(runs[b]!) || a - b,
+  );
+  if (contested.length === 0) {
+    return runs;
+  }
+  const kept = new Set<CountedRun>();
+  const gone = new Set<CountedRun>();
+
+  for (const index of contested) {
+    const run = runs[index]!;
+    const earliestStart = run.start - startSlackMs(run);
+    let at = index;
+    while (at > 0 && runs[at - 1]!.start >= earliestStart) {
+      at--;
+    }
+    const parts: CountedRun[] = [];
+    for (; at < runs.length && runs[at]!.start < run.windowEnd; at++) {
+      if (kept.has(runs[at]!) && liesMostlyIn(runs[at]!, run)) {
+        parts.push(runs[at]!);
+      }
+    }
+
+    const reason = parts.length > 0 ? reasonToDrop(run, parts) : null;
+    if (reason) {
+      gone.add(run);
+      parts.forEach(part => dropInFavourOf(part, [run], reason));
+    } else {
+      kept.add(run);
+      for (const part of parts) {
+        kept.delete(part);
+        gone.add(part);
+      }
+      if (parts.length > 0) {
+        dropInFavourOf(run, parts, 'part');
+      }
+    }
+  }
+  return runs.filter(run => !gone.has(run));
+}

@@ -1,0 +1,55 @@
+import type {CountedRun} from '../models/history';
+import {HALF_MARATHON_M, MARATHON_M, millimetres} from './pace';
+import {totalsOf} from './totals';
+
+const LOWER_EDGES_M = [
+  0,
+  5000,
+  7500,
+  10_000,
+  15_000,
+  HALF_MARATHON_M,
+  30_000,
+  MARATHON_M,
+];
+const UPPER_EDGES_MM = [...LOWER_EDGES_M.slice(1).map(millimetres), Infinity];
+
+export interface DistanceBand {
+  fromM: number;
+  /** Not included; null for the last band. */
+  toM: number | null;
+  runs: CountedRun[];
+  paceSecPerKm: number | null;
+  fastest: CountedRun | null;
+}
+
+/** Sorts the runs that have a pace into bands of distance. */
+export function paceByDistance(runs: readonly CountedRun[]): DistanceBand[] {
+  const bands = LOWER_EDGES_M.map((fromM, index): DistanceBand => ({
+    fromM,
+    toM: LOWER_EDGES_M[index + 1] ?? null,
+    runs: [],
+    paceSecPerKm: null,
+    fastest: null,
+  }));
+  for (let i = 0; i < runs.length; i++) {
+    const run = runs[i]!;
+    if (run.paceSecPerKm === null) {
+      continue;
+    }
+    const distanceMm = millimetres(run.distanceM);
+    let index = 0;
+    while (distanceMm >= UPPER_EDGES_MM[index]!) {
+      index++;
+    }
+    const band = bands[index]!;
+    band.runs.push(run);
+    if (run.paceSecPerKm < (band.fastest?.paceSecPerKm ?? Infinity)) {
+      band.fastest = run;
+    }
+  }
+  bands.forEach(band => {
+    band.paceSecPerKm = totalsOf(band.runs).paceSecPerKm;
+  });
+  return bands;
+}
