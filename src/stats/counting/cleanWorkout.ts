@@ -37,7 +37,8 @@ export function cleanWorkout(workout: Run, zone: Zone): CountedRun {
     avgHr: positive(workout.avgHr),
     indoor: workout.indoor,
     pauses: workout.pauses,
-    windowEnd: start + (endIsCredible ? elapsedMs : activeMs),
+    // Never empty, so that a workout of no length still overlaps its copy.
+    windowEnd: start + ((endIsCredible ? elapsedMs : activeMs) || 1),
     wallStart,
     day: dayOfWall(wallStart),
     paceSecPerKm: runPace(durationSec, distanceM),
