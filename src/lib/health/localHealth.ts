@@ -59,6 +59,10 @@ export function createLocalHealth(
   };
   const allows = (type: HealthType) => !conditions.refused.includes(type);
   const isShared = (t: Instant) => t >= (conditions.sharedSince ?? -Infinity);
+  const showsRun = (runId: string) =>
+    allows('workouts') &&
+    (conditions.sharedSince === null ||
+      data.runs.some(run => run.id === runId && isShared(run.start)));
 
   async function read<T>(answer: () => T | Promise<T>): Promise<T> {
     if (!conditions.asked) {
@@ -104,9 +108,15 @@ export function createLocalHealth(
           .map(run => (allows('routes') ? run : {...run, hasRoute: false})),
       ),
     getRoute: runId =>
-      read(() => (allows('routes') ? data.routeOf(runId) : [])),
+      read(() =>
+        allows('routes') && showsRun(runId) ? data.routeOf(runId) : [],
+      ),
     getHeartRate: runId =>
-      read(() => (allows('heartRate') ? data.heartRateOf(runId) : [])),
+      read(async () =>
+        allows('heartRate') && showsRun(runId)
+          ? [...(await data.heartRateOf(runId))].sort((a, b) => a.t - b.t)
+          : [],
+      ),
     getBodySamples: kind =>
       read(() =>
         (allows(kind === 'weight' ? 'bodyMass' : kind) ? data.bodySamples : [])
