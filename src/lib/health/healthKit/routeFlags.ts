@@ -3,6 +3,7 @@ import type {Zone} from '../../../models/time';
 import RunBridge from '../../../native/NativeRunBridge';
 import {cleanWorkout} from '../../../stats/counting/cleanWorkout';
 import {overlappingIndexes, sortByStart} from '../../../stats/counting/windows';
+import {withTimeout} from '../../withTimeout';
 
 const WAIT_FOR_OTHERS_MS = 100;
 const ANY_ZONE: Zone = {name: 'UTC', offsetAt: () => 0};
@@ -11,16 +12,6 @@ const ANY_ZONE: Zone = {name: 'UTC', offsetAt: () => 0};
 function overlappingIds(runs: readonly Run[]): Set<string> {
   const windows = sortByStart(runs.map(run => cleanWorkout(run, ANY_ZONE)));
   return new Set(overlappingIndexes(windows).map(index => windows[index]!.id));
-}
-
-function waitAtMost(ms: number, work: Promise<void>) {
-  return new Promise<void>(resolve => {
-    const timer = setTimeout(resolve, ms);
-    void work.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }
 
 /**
@@ -67,7 +58,7 @@ export function createRouteFlags(events: {
       }
       // One check at a time: the reads that come meanwhile share the next one.
       lastCheck = lastCheck.then(askForWaiting).catch(events.onLateFailure);
-      await waitAtMost(WAIT_FOR_OTHERS_MS, lastCheck);
+      await Promise.allSettled([withTimeout(lastCheck, WAIT_FOR_OTHERS_MS)]);
     },
     /** Sets `hasRoute` to what is known by now. */
     mark(runs: readonly Run[]) {
