@@ -1,4 +1,4 @@
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -7,11 +7,16 @@ import {ROOT} from './files';
 /** Returns what the command printed; throws with its errors when it fails. */
 export function reactNative(...args: string[]): string {
   const cli = path.join(ROOT, 'node_modules/react-native/cli.js');
-  return execFileSync(process.execPath, [cli, ...args, '--platform', 'ios'], {
-    cwd: ROOT,
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
+  const {status, stdout, stderr} = spawnSync(
+    process.execPath,
+    [cli, ...args, '--platform', 'ios'],
+    {cwd: ROOT, encoding: 'utf8'},
+  );
+  if (status !== 0) {
+    // Codegen prints its errors on stdout.
+    throw new Error(`react-native ${args[0]} failed:\n${stdout}${stderr}`);
+  }
+  return stdout;
 }
 
 export function inTempFolder<T>(work: (folder: string) => T): T {
