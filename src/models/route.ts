@@ -17,7 +17,7 @@ export type BandEdges = readonly [number, number, number, number];
 
 export interface RouteDrawing {
   stretches: Stretch[];
-  /** Null when the route covers no distance, and so has no pace. */
+  /** Null when the route is not trusted: its paces would be wrong. */
   edges: BandEdges | null;
 }
 

@@ -29,13 +29,32 @@ describe('stretches', () => {
     ).toEqual([2]);
   });
 
-  test('an untrusted route is drawn, and a drive is drawn without a legend', () => {
-    expect(bandsOf(draw(runAlong([[5200, 1200]], {distanceM: 4000})))).toEqual([
-      2,
-    ]);
-    const drive = draw(runAlong([[9000, 300]]));
-    expect(drive.edges).toBeNull();
-    expect(drive.stretches[0].coordinates).toHaveLength(61);
+  test.each([
+    [
+      'a treadmill',
+      runAlong(
+        [
+          [100, 100],
+          [50, 200],
+        ],
+        {distanceM: 1000},
+      ),
+    ],
+    ['a drive', runAlong([[9000, 300]])],
+  ])(
+    'the untrusted route of %s is drawn in one colour, without paces',
+    (_, recording) => {
+      const drawing = draw(recording);
+      expect(drawing.edges).toBeNull();
+      expect(bandsOf(drawing)).toEqual([2]);
+      expect(drawing.stretches[0].coordinates).toHaveLength(61);
+    },
+  );
+
+  test('400 m intervals keep their colours', () => {
+    const legs = Array.from({length: 12}, (_, i) => [400, i % 2 ? 160 : 88]);
+    const bands = bandsOf(draw(runAlong(legs, {stepSec: 1})));
+    expect(bands.join('').match(/[01]+2*[34]+/g)).toHaveLength(6);
   });
 
   test('a stray first or last fix is not drawn', () => {

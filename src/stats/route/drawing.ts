@@ -13,6 +13,8 @@ const MOST_POINTS = 1000;
 // Pace is taken over whole pieces, which evens out GPS noise and bounds the number of lines.
 const SHORTEST_PIECE_M = 200;
 const MOST_PIECES = 100;
+// Taking in some of its neighbours keeps a piece's colour from flickering.
+const OVERHANG_M = 100;
 // Narrower bands would paint an even run's noise in five colours.
 const NARROWEST_BAND_SEC = 10;
 const MIDDLE_BAND = 2;
@@ -48,6 +50,25 @@ function piecesOf({metres, lengthM}: Track, indexes: number[]): number[][] {
   return pieces;
 }
 
+function pacesOf({run, times, metres}: Track, pieces: number[][]): number[] {
+  const stopwatch = stopwatchOf(run);
+  const drawn = pieces.flat();
+  const [first, last] = [drawn[0]!, drawn[drawn.length - 1]!];
+  return pieces.map(piece => {
+    const fromM = metres[piece[0]!]! - OVERHANG_M;
+    const toM = metres[piece[piece.length - 1]!]! + OVERHANG_M;
+    const from = Math.max(
+      first,
+      firstIndexWhere(metres, m => m >= fromM),
+    );
+    const to = Math.min(last, firstIndexWhere(metres, m => m > toM) - 1);
+    return paceOf(
+      stopwatch(times[to]!) - stopwatch(times[from]!),
+      metres[to]! - metres[from]!,
+    );
+  });
+}
+
 /** Five bands of one width over the paces, leaving out the fastest and slowest tenth. */
 function edgesOf(paces: number[]): BandEdges {
   const sorted = [...paces].sort((a, b) => a - b);
@@ -59,22 +80,15 @@ function edgesOf(paces: number[]): BandEdges {
   return [first, first + width, first + 2 * width, first + 3 * width];
 }
 
-/** The track, trusted or not, thinned and cut into stretches of one pace band. */
+/** The track, thinned and cut into stretches of one pace band. An untrusted one has one colour. */
 export function drawingOf(track: Track): RouteDrawing {
-  const {points, times, metres} = track;
+  const {points} = track;
   if (points.length < 2) {
     return {stretches: [], edges: null};
   }
-  const stopwatch = stopwatchOf(track.run);
   const pieces = piecesOf(track, thinnedIndexes(track));
-  const paces = pieces.map(piece => {
-    const [from, to] = [piece[0]!, piece[piece.length - 1]!];
-    return paceOf(
-      stopwatch(times[to]!) - stopwatch(times[from]!),
-      metres[to]! - metres[from]!,
-    );
-  });
-  const edges = track.lengthM >= 1 ? edgesOf(paces) : null;
+  const paces = pacesOf(track, pieces);
+  const edges = track.trusted ? edgesOf(paces) : null;
 
   const stretches: Stretch[] = [];
   pieces.forEach((piece, i) => {

@@ -57,7 +57,8 @@ test('a lift taken during a pause is no climb', () => {
   expect(elevation(recording)).toEqual(LEVEL);
 });
 
-test('is unknown without altitudes', () => {
+test('is unknown without altitudes or a trusted route', () => {
+  expect(elevation(runAlong([[300, 900, 9]], {distanceM: 3000}))).toBeNull();
   expect(elevation(flat, () => null)).toBeNull();
   expect(elevation(flat, (_, i) => (i === 7 ? 100 : undefined))).toBeNull();
 });

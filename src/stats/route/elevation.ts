@@ -68,7 +68,7 @@ function climbsOf(heights: Float64Array, metres: number[]): Elevation {
   return {gainM, lossM};
 }
 
-/** Null unless the track has altitudes at two different places. */
+/** Null unless the track is trusted and has altitudes at two different places. */
 export function elevationOf(track: Track): Elevation | null {
   const heights: number[] = [];
   const times: number[] = [];
@@ -81,7 +81,7 @@ export function elevationOf(track: Track): Elevation | null {
       metres.push(track.metres[i]!);
     }
   }
-  return metres[0] === metres[metres.length - 1]
+  return !track.trusted || metres[0] === metres[metres.length - 1]
     ? null
     : climbsOf(smoothed(withoutSpikes(heights, times), times), metres);
 }
