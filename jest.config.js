@@ -3,7 +3,6 @@ const UNTRANSPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
-  '@shopify',
   '@notifee',
   '@kingstinct',
   'immer',

@@ -19,7 +19,7 @@ export interface RangeTotals {
   totals: Totals;
 }
 
-export interface CurrentPeriod extends RangeTotals {
+export interface ComparedPeriod extends RangeTotals {
   unit: PeriodUnit;
   /** The period before, up to the same wall-clock moment. */
   previous: Totals;
@@ -27,7 +27,7 @@ export interface CurrentPeriod extends RangeTotals {
   onCourseForM: number | null;
 }
 
-export interface PeriodFigures extends Record<PeriodUnit, CurrentPeriod> {
+export interface PeriodFigures extends Record<PeriodUnit, ComparedPeriod> {
   /** The last 7, 30 and 365 days. */
   rolling: RangeTotals[];
   /** The years that have a run, oldest first. */
@@ -56,33 +56,43 @@ function dailyMeanM(runs: readonly CountedRun[], now: Moment): number | null {
   return totalsIn(runs, trend).distanceM / daysIn(trend);
 }
 
+/** The present period, or the one `shift` periods from it, which is compared whole. */
+export function comparedPeriod(
+  runs: readonly CountedRun[],
+  unit: PeriodUnit,
+  now: Moment,
+  shift = 0,
+): ComparedPeriod {
+  const range = periodOf(unit, now.today, shift);
+  const cutoff = shift === 0 ? sameMomentBefore(unit, now) : Infinity;
+  const before = runsIn(runs, periodOf(unit, range.first, -1));
+  return {
+    unit,
+    range,
+    totals: totalsIn(runs, range),
+    previous: totalsOf(before.filter(run => run.wallStart <= cutoff)),
+    onCourseForM: null,
+  };
+}
+
 export function periodFigures(
   runs: readonly CountedRun[],
   now: Moment,
 ): PeriodFigures {
   const meanM = dailyMeanM(runs, now);
 
-  function current(unit: PeriodUnit): CurrentPeriod {
-    const range = periodOf(unit, now.today);
-    const totals = totalsIn(runs, range);
-    const cutoff = sameMomentBefore(unit, now);
-    const before = runsIn(runs, periodOf(unit, now.today, -1));
-    return {
-      unit,
-      range,
-      totals,
-      previous: totalsOf(before.filter(run => run.wallStart <= cutoff)),
-      onCourseForM:
-        unit === 'week' || meanM === null
-          ? null
-          : totals.distanceM + (range.last - now.today) * meanM,
-    };
+  function projected(unit: PeriodUnit): ComparedPeriod {
+    const period = comparedPeriod(runs, unit, now);
+    const daysLeft = period.range.last - now.today;
+    period.onCourseForM =
+      meanM === null ? null : period.totals.distanceM + daysLeft * meanM;
+    return period;
   }
 
   return {
-    week: current('week'),
-    month: current('month'),
-    year: current('year'),
+    week: comparedPeriod(runs, 'week', now),
+    month: projected('month'),
+    year: projected('year'),
     rolling: ROLLING_DAYS.map(days => {
       const range = lastDays(days, now.today);
       return {range, totals: totalsIn(runs, range)};

@@ -34,7 +34,7 @@ export type DistanceGoalValues = Omit<DistanceGoal, 'id' | 'createdAt'>;
 export type RaceGoalValues = Omit<RaceGoal, 'id' | 'createdAt'>;
 
 const DISTANCE_FIELDS = ['targetKm', 'startDate', 'endDate'] as const;
-const TIME_FIELDS = ['hours', 'minutes', 'seconds'] as const;
+export const TIME_FIELDS = ['hours', 'minutes', 'seconds'] as const;
 const RACE_FIELDS = ['name', 'date', 'distanceKm', ...TIME_FIELDS] as const;
 
 export type DistanceGoalFields = Record<

@@ -1,0 +1,22 @@
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  max-width: var(--phone-width);
+  margin: auto;
+}
+
+:root {
+  color-scheme: light dark;
+}
+
+/* As on a phone, scroll bars take no room. */
+* {
+  scrollbar-width: none;
+}

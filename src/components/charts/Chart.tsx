@@ -1,0 +1,111 @@
+import {useMemo, useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {sentence} from '../../i18n/phrases';
+import {useTexts} from '../../i18n/texts';
+import {useCardWidth} from '../../themes/layout';
+import {usePalette} from '../../themes/palette';
+import {frameOf, nearestIndex, type Point} from './geometry';
+import {Marker} from './Marker';
+import {Plot, type Drawing} from './Plot';
+import {Readout, type Reading} from './Readout';
+import {useChartGestures, type Zoom} from './useChartGestures';
+
+export interface ChartModel extends Drawing {
+  label: string;
+  /** Spoken before any value is chosen. */
+  summary: string;
+  hint?: string;
+  /** Where the marker can stand, in stepping order. A `y` of NaN has no value to mark. */
+  stops: readonly Point[];
+  /** Whether a touch picks the nearest stop in both directions, as in a scatter plot. */
+  scattered?: boolean;
+  /** Where the marker stands before any touch. */
+  firstStop?: number;
+  readingAt(index: number): Reading;
+}
+
+interface Props {
+  /** Memoise it: a new model is drawn anew and clears the marker. */
+  model: ChartModel;
+  height?: number;
+  zoom?: Zoom;
+}
+
+const LABEL_SIZE = 11;
+const MOST_LABEL_SCALE = 1.4;
+const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+/** Fills the width of a card. */
+export function Chart({model, height = 170, zoom}: Props) {
+  const {t} = useTexts();
+  const palette = usePalette();
+  const {fontScale} = useWindowDimensions();
+  const width = useCardWidth();
+  const fontSize = LABEL_SIZE * Math.min(fontScale, MOST_LABEL_SCALE);
+  const frame = useMemo(
+    () => frameOf(model.x, model.y, width, height, fontSize),
+    [model, width, height, fontSize],
+  );
+
+  const [marker, setMarker] = useState<{model: ChartModel; index: number}>();
+  const index =
+    marker?.model === model ? marker.index : (model.firstStop ?? null);
+  const last = model.stops.length - 1;
+  const stop = index === null ? undefined : model.stops[index];
+  const reading = index !== null && stop ? model.readingAt(index) : null;
+
+  function moveTo(next: number) {
+    if (next !== index) {
+      setMarker({model, index: next});
+    }
+  }
+  const step = (steps: number) =>
+    moveTo(
+      index === null
+        ? steps > 0
+          ? 0
+          : last
+        : Math.max(0, Math.min(last, index + steps)),
+    );
+  const gesture = useChartGestures(
+    (x, y) =>
+      moveTo(
+        nearestIndex(model.stops, frame, x, model.scattered ? y : undefined),
+      ),
+    zoom,
+    x =>
+      model.x.from +
+      ((x - frame.left) / (frame.right - frame.left)) *
+        (model.x.to - model.x.from),
+  );
+
+  return (
+    <View className="gap-1">
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={model.label}
+          aria-valuemin={0}
+          aria-valuemax={last + 1}
+          aria-valuenow={index === null ? 0 : index + 1}
+          aria-valuetext={
+            reading ? sentence(reading.title, reading.spoken) : model.summary
+          }
+          accessibilityActions={STEP_ACTIONS}
+          onAccessibilityAction={event =>
+            step(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+          }>
+          <Plot drawing={model} frame={frame} palette={palette} />
+          {stop ? <Marker point={stop} frame={frame} /> : null}
+        </View>
+      </GestureDetector>
+      <Readout
+        reading={reading}
+        hint={model.hint ?? t('common.chart.hint')}
+        onStep={step}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  useCompetingGestures,
+  usePanGesture,
+  usePinchGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+export interface Zoom {
+  /** `focus` is between the fingers, in the x axis's units. */
+  onStart(focus: number): void;
+  /** `scale` is against the start of the pinch. */
+  onChange(scale: number): void;
+}
+
+const SLOP = 8;
+
+/** Tap and sideways drag move the marker; an upright drag is left to the scroll view. */
+export function useChartGestures(
+  onTouch: (x: number, y: number) => void,
+  zoom: Zoom | undefined,
+  valueAt: (x: number) => number,
+) {
+  const touch = ({x, y}: {x: number; y: number}) => onTouch(x, y);
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: SLOP,
+    onActivate: touch,
+  });
+  const drag = usePanGesture({
+    disableReanimated: true,
+    maxPointers: 1,
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
+    onActivate: touch,
+    onUpdate: touch,
+  });
+  const pinch = usePinchGesture({
+    disableReanimated: true,
+    enabled: zoom !== undefined,
+    onActivate: ({focalX}) => zoom?.onStart(valueAt(focalX)),
+    onUpdate: ({scale}) => zoom?.onChange(scale),
+  });
+  return useCompetingGestures(pinch, drag, tap);
+}

@@ -1,0 +1,23 @@
+import {v4 as uuid} from 'uuid';
+import type {DistanceGoal, RaceGoal} from '../models/stored';
+import type {DistanceGoalValues, RaceGoalValues} from '../stats/goals/forms';
+import {changes} from '../store/savedSlice';
+import {useRuntime} from './runtime';
+import {useAppState, useChange} from './saved';
+
+export const useGoals = () => useAppState(state => state.saved.goals);
+
+/** Each gives false where the change could not be made. */
+export function useGoalChanges() {
+  const change = useChange();
+  const {clock} = useRuntime().services;
+  const fresh = () => ({id: uuid(), createdAt: clock.now().instant});
+  return {
+    saveDistance: (values: DistanceGoalValues, edited?: DistanceGoal) =>
+      change(changes.distanceGoalSaved({...(edited ?? fresh()), ...values})),
+    saveRace: (values: RaceGoalValues, edited?: RaceGoal) =>
+      change(changes.raceGoalSaved({...(edited ?? fresh()), ...values})),
+    remove: (id: string) => change(changes.goalDeleted(id)),
+    dismiss: (key: string) => change(changes.autoGoalDismissed(key)),
+  };
+}

@@ -1,0 +1,37 @@
+import Svg, {G, Path, Rect} from 'react-native-svg';
+import {usePalette} from '../../themes/palette';
+import {pathMaker} from './projection';
+import {lineWidthOf, type RouteMapProps} from './RouteMap';
+
+/** The route alone, to be placed in any SVG. */
+export function RouteLines({
+  stretches,
+  colors,
+  ...frame
+}: RouteMapProps & {colors: readonly string[]}) {
+  const pathOf = pathMaker(frame);
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      {stretches.map(({band, coordinates}, index) => (
+        <Path
+          key={index}
+          d={pathOf(coordinates)}
+          stroke={colors[band]}
+          strokeWidth={lineWidthOf(band)}
+        />
+      ))}
+    </G>
+  );
+}
+
+/** The route on a blank ground. It loads no tiles and makes no picture. */
+export function BlankMap(props: RouteMapProps) {
+  const {roles, paceBands} = usePalette();
+  const size = {width: props.width, height: props.height};
+  return (
+    <Svg {...size}>
+      <Rect {...size} fill={roles.page} />
+      <RouteLines {...props} colors={paceBands} />
+    </Svg>
+  );
+}

@@ -1,0 +1,94 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import Footprints from 'lucide-react-native/icons/footprints';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import Target from 'lucide-react-native/icons/target';
+import Trophy from 'lucide-react-native/icons/trophy';
+import {Pressable, View} from 'react-native';
+import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
+import {Icon, type Glyph} from '../components/Icon';
+import {Text} from '../components/Text';
+import {useTexts} from '../i18n/texts';
+import type {TabName} from '../models/navigation';
+import {TAB_BAR} from '../themes/layout';
+
+const GLYPHS: Record<TabName, Glyph> = {
+  Overview: House,
+  Runs: Footprints,
+  Records: Trophy,
+  Goals: Target,
+  Settings,
+};
+const ACTIVE_SCALE = 1.08;
+
+function Tab({
+  name,
+  isActive,
+  onPress,
+}: {
+  name: TabName;
+  isActive: boolean;
+  onPress: () => void;
+}) {
+  const label = useTexts().t(`common.tabs.${name}`);
+  const tone = isActive ? 'accent' : 'muted';
+  // Reanimated skips the spring by itself when the system asks for reduced motion.
+  const grown = useAnimatedStyle(
+    () => ({transform: [{scale: withSpring(isActive ? ACTIVE_SCALE : 1)}]}),
+    [isActive],
+  );
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      className="min-w-11 grow items-center justify-center active:opacity-60">
+      <Animated.View style={grown}>
+        <View className="items-center gap-0.5">
+          <Icon glyph={GLYPHS[name]} tone={tone} size={22} />
+          <Text size="tab" tone={tone} strong={isActive}>
+            {label}
+          </Text>
+        </View>
+      </Animated.View>
+    </Pressable>
+  );
+}
+
+export function PillTabBar({state, navigation, insets}: BottomTabBarProps) {
+  const {height, margin} = TAB_BAR;
+  return (
+    <View
+      role="navigation"
+      className="absolute"
+      style={{
+        height,
+        left: margin,
+        right: margin,
+        bottom: insets.bottom + margin,
+      }}>
+      <View className="absolute inset-0 rounded-[40px] border border-line bg-card opacity-95" />
+      <View role="tablist" className="flex-1 flex-row px-2">
+        {state.routes.map(({key, name}, index) => (
+          <Tab
+            key={key}
+            name={name as TabName}
+            isActive={index === state.index}
+            onPress={() => {
+              // The event lets the active tab scroll to its top.
+              navigation.emit({
+                type: 'tabPress',
+                target: key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Boundary} from '../components/Boundary';
+import {Button} from '../components/Button';
+import {Message} from '../components/Notice';
+import {useStack} from '../hooks/navigation';
+import {useTexts} from '../i18n/texts';
+
+function Crashed({retry}: {retry: () => void}) {
+  const {t} = useTexts();
+  const stack = useStack();
+  return (
+    <View className="flex-1 justify-center bg-page p-3">
+      <Message
+        glyph={CircleAlert}
+        title={t('common.crash.title')}
+        text={t('common.crash.text')}>
+        <Button label={t('common.tryAgain')} onPress={retry} />
+        {stack.canGoBack() ? (
+          <Button
+            kind="plain"
+            label={t('common.back')}
+            onPress={stack.goBack}
+          />
+        ) : null}
+      </Message>
+    </View>
+  );
+}
+
+const fallback = (retry: () => void) => <Crashed retry={retry} />;
+
+/** A navigator's `screenLayout`: each screen fails alone. */
+export const guarded = ({children}: {children: ReactElement}) => (
+  <Boundary fallback={fallback}>{children}</Boundary>
+);

@@ -1,0 +1,60 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Route from 'lucide-react-native/icons/route';
+import Timer from 'lucide-react-native/icons/timer';
+import X from 'lucide-react-native/icons/x';
+import {View} from 'react-native';
+import {RoundButton} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Icon} from '../../../components/Icon';
+import {Ring} from '../../../components/Progress';
+import {Row} from '../../../components/Row';
+import {useBests} from '../../../hooks/bests';
+import {useGoalChanges, useGoals} from '../../../hooks/goals';
+import {autoGoalTexts} from '../../../i18n/goalPhrases';
+import {aloud} from '../../../i18n/phrases';
+import {useTexts} from '../../../i18n/texts';
+import type {CountedRun} from '../../../models/history';
+import {autoGoalsOf} from '../../../stats/goals/autoGoals';
+
+const GLYPHS = {totalKm: Globe, longestRun: Route, fastestTime: Timer};
+
+export function AutoGoalsCard({runs}: {runs: readonly CountedRun[]}) {
+  const texts = useTexts();
+  const {t} = texts;
+  const {dismiss} = useGoalChanges();
+  const {bests, status} = useBests(runs);
+  // A time to beat that comes from a provisional best may be beaten already.
+  const goals = autoGoalsOf(
+    runs,
+    status === 'complete' ? bests : [],
+    useGoals().dismissed,
+  );
+  return goals.length === 0 ? null : (
+    <Card title={t('goals.auto.title')}>
+      {goals.map(goal => {
+        const {title, caption} = autoGoalTexts(texts, goal);
+        return (
+          <View key={goal.key} className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <Row
+                leading={
+                  <Ring progress={goal.progress}>
+                    <Icon glyph={GLYPHS[goal.kind]} size={18} />
+                  </Ring>
+                }
+                title={title}
+                caption={caption}
+                spoken={autoGoalTexts(aloud(texts), goal).caption}
+              />
+            </View>
+            <RoundButton
+              label={t('goals.auto.dismiss', {goal: title})}
+              glyph={X}
+              onPress={() => dismiss(goal.key)}
+            />
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState, type PropsWithChildren} from 'react';
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+import Toast from 'react-native-toast-message';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Question} from '../../../components/Question';
+import {useStack} from '../../../hooks/navigation';
+import {useTexts} from '../../../i18n/texts';
+import {Cards} from '../../shared/Cards';
+import {Page} from '../../shared/Page';
+import {useGoalDeletion} from './useGoalDeletion';
+
+interface Props<Fields extends FieldValues, Values> {
+  title: string;
+  form: UseFormReturn<Fields, unknown, Values>;
+  /** The goal being edited, which can also be deleted here. */
+  goalId: string | undefined;
+  /** Gives false where the goal could not be saved. */
+  onSave: (values: Values) => boolean;
+}
+
+/** Saving, deleting and leaving, around the fields given as children. */
+export function GoalForm<Fields extends FieldValues, Values>(
+  props: PropsWithChildren<Props<Fields, Values>>,
+) {
+  const {title, form, goalId, onSave, children} = props;
+  const {t} = useTexts();
+  const stack = useStack();
+  const [stage, setStage] = useState<'editing' | 'asking' | 'finished'>(
+    'editing',
+  );
+  const finish = () => setStage('finished');
+  const deletion = useGoalDeletion(goalId, finish);
+
+  usePreventRemove(form.formState.isDirty && stage !== 'finished', () =>
+    setStage('asking'),
+  );
+  useEffect(() => {
+    if (stage === 'finished') {
+      stack.goBack();
+    }
+  }, [stage, stack]);
+
+  const save = form.handleSubmit(
+    values => stage === 'editing' && onSave(values) && finish(),
+    () => Toast.show({type: 'error', text1: t('goals.form.invalid')}),
+  );
+
+  return (
+    <Page title={title}>
+      <Cards noFigures>
+        <Card>{children}</Card>
+        <Card>
+          <Button label={t('goals.form.save')} onPress={() => void save()} />
+          {goalId ? (
+            <Button
+              kind="destructive"
+              label={t('goals.delete')}
+              onPress={deletion.ask}
+            />
+          ) : null}
+        </Card>
+      </Cards>
+      {deletion.question}
+      {stage === 'asking' ? (
+        <Question
+          question={t('goals.form.discardQuestion')}
+          confirm={t('goals.form.discard')}
+          cancel={t('goals.form.keepEditing')}
+          onConfirm={finish}
+          onCancel={() => setStage('editing')}
+        />
+      ) : null}
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useState, type PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {RoundButton} from '../../../components/Button';
+import {useStack} from '../../../hooks/navigation';
+import {useTexts} from '../../../i18n/texts';
+import {useGoalDeletion} from './useGoalDeletion';
+
+interface Props {
+  goalId: string;
+  form: 'DistanceGoal' | 'RaceGoal';
+}
+
+/** A swipe offers edit and delete. A tap opens the form, which has both too. */
+export function SwipeableGoal({
+  goalId,
+  form,
+  children,
+}: PropsWithChildren<Props>) {
+  const {t} = useTexts();
+  const stack = useStack();
+  const {ask, question} = useGoalDeletion(goalId);
+  const [isOpen, setOpen] = useState(false);
+
+  const actions = (
+    _progress: unknown,
+    _drag: unknown,
+    {close}: SwipeableMethods,
+  ) => (
+    <View className="ml-2 w-32 flex-row items-center justify-center gap-3 rounded-card bg-card">
+      {isOpen ? (
+        <>
+          <RoundButton
+            label={t('goals.edit')}
+            glyph={Pencil}
+            onPress={() => {
+              close();
+              stack.navigate(form, {goalId});
+            }}
+          />
+          <RoundButton
+            label={t('goals.delete')}
+            glyph={Trash}
+            tone="bad"
+            onPress={ask}
+          />
+        </>
+      ) : null}
+    </View>
+  );
+
+  return (
+    <>
+      <Swipeable
+        overshootRight={false}
+        renderRightActions={actions}
+        onSwipeableOpenStartDrag={() => setOpen(true)}
+        onSwipeableClose={() => setOpen(false)}>
+        {children}
+      </Swipeable>
+      {question}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import {Text} from 'react-native-svg';
+import {frameOf} from '../../../components/charts/geometry';
+import {periodChart} from '../../../components/charts/periodChart';
+import {PlotShapes} from '../../../components/charts/Plot';
+import {energyNote} from '../../../i18n/phrases';
+import {useTexts} from '../../../i18n/texts';
+import type {CountedRun} from '../../../models/history';
+import type {DayRange} from '../../../models/time';
+import {isoOfDay} from '../../../stats/calendar';
+import {totalsIn} from '../../../stats/totals';
+import {usePalette} from '../../../themes/palette';
+import typography from '../../../themes/typography.json';
+import {PICTURE, Poster} from './Poster';
+
+const HEADROOM = 1.12;
+
+export function PeriodPoster({
+  runs,
+  range,
+}: {
+  runs: readonly CountedRun[];
+  range: DayRange;
+}) {
+  const texts = useTexts();
+  const {t, format} = texts;
+  const palette = usePalette();
+  const totals = totalsIn(runs, range);
+  const chart = periodChart(
+    {runs, range, unit: 'day', metric: 'distance'},
+    texts,
+    palette,
+  );
+  const frame = frameOf(
+    chart.x,
+    {...chart.y, to: chart.y.to * HEADROOM},
+    PICTURE.width,
+    PICTURE.height,
+    10,
+  );
+  const isWeek = chart.stops.length <= 7;
+  return (
+    <Poster
+      fileName={`runs-${isoOfDay(range.first)}.png`}
+      title={format.period(range)}
+      distance={format.km(totals.distanceM)}
+      footnote={energyNote(texts, totals)}
+      stats={[
+        {label: t('common.metrics.runs'), value: format.number(totals.runs)},
+        {
+          label: t('common.metrics.pace'),
+          value: format.pace(totals.paceSecPerKm),
+        },
+        {
+          label: t('common.metrics.energy'),
+          value: format.kcal(totals.energyKcal),
+        },
+      ]}>
+      <PlotShapes drawing={chart} frame={frame} palette={palette} />
+      {chart.stops
+        .filter(({y}) => y > 0)
+        .map(({x, y}) => (
+          // A month's bars are too narrow for level figures, so theirs stand upright.
+          <Text
+            key={x}
+            transform={`translate(${frame.toX(x)} ${frame.toY(y) - 4})${isWeek ? '' : ' rotate(-90) translate(0 3)'}`}
+            textAnchor={isWeek ? 'middle' : 'start'}
+            fontFamily={typography.fonts.medium}
+            fontSize={isWeek ? 12 : 8.5}
+            fill={palette.roles.text}>
+            {format.kmNumber(y, 1)}
+          </Text>
+        ))}
+    </Poster>
+  );
+}

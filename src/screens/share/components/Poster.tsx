@@ -1,0 +1,118 @@
+import Share from 'lucide-react-native/icons/share';
+import type {PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import Svg, {Defs, G, LinearGradient, Rect, Stop, Text} from 'react-native-svg';
+import {GRADIENT_STOPS} from '../../../components/Backdrop';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Caption} from '../../../components/Text';
+import {useImageSharing} from '../../../hooks/media';
+import {sentence} from '../../../i18n/phrases';
+import {useTexts} from '../../../i18n/texts';
+import {useCardWidth} from '../../../themes/layout';
+import {usePalette} from '../../../themes/palette';
+import typography from '../../../themes/typography.json';
+
+const WIDTH = 360;
+const MARGIN = 14;
+const LEFT = 30;
+/** The room for a poster's chart or map. */
+export const PICTURE = {width: WIDTH - 2 * LEFT, height: 220};
+
+interface Props {
+  fileName: string;
+  title: string;
+  distance: string;
+  stats: {label: string; value: string}[];
+  /** In small print on the image. */
+  footnote?: string | null;
+  /** Below the image, for the user only. */
+  note?: string;
+}
+
+/** The image to share, with its button. Children are SVG shapes within `PICTURE`. */
+export function Poster({
+  fileName,
+  title,
+  distance,
+  stats,
+  footnote,
+  note,
+  children,
+}: PropsWithChildren<Props>) {
+  const {t} = useTexts();
+  const {roles, gradient} = usePalette();
+  const {image, share} = useImageSharing(fileName);
+  const width = useCardWidth();
+  const height = children ? 450 : 450 - PICTURE.height - 16;
+  const small = {
+    fontFamily: typography.fonts.regular,
+    fontSize: 12,
+    fill: roles.muted,
+  };
+  const large = {fontFamily: typography.fonts.medium, fill: roles.text};
+  const description = sentence(
+    t('share.preview'),
+    title,
+    distance,
+    ...stats.map(({label, value}) => `${label} ${value}`),
+  );
+  return (
+    <Card>
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        className="overflow-hidden rounded-xl">
+        <Svg
+          ref={image}
+          width={width}
+          height={(width * height) / WIDTH}
+          viewBox={`0 0 ${WIDTH} ${height}`}>
+          <Defs>
+            <LinearGradient id="backdrop" x1="0" y1="0" x2="1" y2="1">
+              {gradient.map((color, index) => (
+                <Stop
+                  key={index}
+                  offset={GRADIENT_STOPS[index]}
+                  stopColor={color}
+                />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width={WIDTH} height={height} fill="url(#backdrop)" />
+          <Rect
+            x={MARGIN}
+            y={MARGIN}
+            width={WIDTH - 2 * MARGIN}
+            height={height - 2 * MARGIN}
+            rx={17}
+            fill={roles.card}
+          />
+          <Text {...small} fontSize={15} x={LEFT} y={46}>
+            {title}
+          </Text>
+          <Text {...large} fontSize={38} x={LEFT} y={88}>
+            {distance}
+          </Text>
+          <G transform={`translate(${LEFT} 106)`}>{children}</G>
+          {stats.map(({label, value}, index) => (
+            <G
+              key={label}
+              transform={`translate(${LEFT + (index * PICTURE.width) / stats.length} ${height - 94})`}>
+              <Text {...small}>{label}</Text>
+              <Text {...large} fontSize={17} y={22}>
+                {value}
+              </Text>
+            </G>
+          ))}
+          <Text {...small} fontSize={10} x={LEFT} y={height - 30}>
+            {footnote ?? t('health.welcome.title')}
+          </Text>
+        </Svg>
+      </View>
+      {note ? <Caption>{note}</Caption> : null}
+      <Button label={t('share.image')} glyph={Share} onPress={share} />
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+import {G, Image, Rect} from 'react-native-svg';
+import {useTrack} from '../../../hooks/details';
+import {useRouteMap} from '../../../hooks/media';
+import {useTexts} from '../../../i18n/texts';
+import {RouteLines} from '../../../lib/map/BlankMap';
+import type {CountedRun} from '../../../models/history';
+import {isoOfDay} from '../../../stats/calendar';
+import {drawingOf} from '../../../stats/route/drawing';
+import {regionOf} from '../../../stats/route/region';
+import {usePalette} from '../../../themes/palette';
+import {Unread} from '../../shared/ReadStates';
+import {PICTURE, Poster} from './Poster';
+
+/** Shows no source app: a watch's name often holds its owner's. */
+export function RunPoster({run}: {run: CountedRun}) {
+  const {t, format} = useTexts();
+  const {roles, paceBands} = usePalette();
+  const RouteMap = useRouteMap();
+  const {value: track, failed} = useTrack(run);
+  const stretches = useMemo(() => track && drawingOf(track).stretches, [track]);
+  const [mapPng, setMapPng] = useState<string>();
+  if (!stretches) {
+    return <Unread failed={failed} />;
+  }
+  const region = regionOf(stretches);
+  return (
+    <>
+      {region && !mapPng ? (
+        // Unseen: it is here only to make the picture of the map.
+        <View aria-hidden className="pointer-events-none absolute opacity-0">
+          <RouteMap
+            {...PICTURE}
+            region={region}
+            stretches={[]}
+            onPicture={setMapPng}
+          />
+        </View>
+      ) : null}
+      <Poster
+        fileName={`run-${isoOfDay(run.day)}.png`}
+        title={format.date(run.day, 'spoken')}
+        distance={format.km(run.distanceM)}
+        note={region ? t('share.routeNote') : undefined}
+        stats={[
+          {label: t('run.duration'), value: format.duration(run.durationSec)},
+          {
+            label: t('common.metrics.pace'),
+            value: format.pace(run.paceSecPerKm),
+          },
+          {
+            label: t('common.metrics.energy'),
+            value: format.kcal(run.energyKcal),
+          },
+        ]}>
+        {region ? (
+          <G>
+            <Rect {...PICTURE} rx={12} fill={roles.page} />
+            {mapPng ? (
+              <Image
+                {...PICTURE}
+                href={{uri: `data:image/png;base64,${mapPng}`}}
+              />
+            ) : null}
+            <RouteLines
+              {...PICTURE}
+              region={region}
+              stretches={stretches}
+              colors={paceBands}
+            />
+          </G>
+        ) : null}
+      </Poster>
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import {
+  memo,
+  useCallback,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import {FlatList, View} from 'react-native';
+import {Caption, Heading} from '../../components/Text';
+import {HealthNotices, StorageNotices} from './Notices';
+import {useScrolling} from './useScrolling';
+
+export interface Section<T> {
+  /** Called only once the section is in view. */
+  heading?: () => {title: string; caption: string};
+  /** Oldest first, as the figures hold them. The list shows the newest first. */
+  items: readonly T[];
+}
+
+interface Props<T> {
+  /** Oldest first too. */
+  sections: readonly Section<T>[];
+  /** Keep it stable, or every row renders again. */
+  renderRow: (item: T) => ReactElement;
+  /** How many rows to render with the first paint. */
+  firstRows?: number;
+}
+
+interface Line<T> {
+  section: Section<T>;
+  index: number;
+}
+
+function LineView<T>({
+  section,
+  index,
+  renderRow,
+}: Line<T> & Pick<Props<T>, 'renderRow'>) {
+  const isTop = index === section.items.length - 1;
+  const heading = isTop ? section.heading?.() : undefined;
+  const top = isTop ? 'rounded-t-card pt-4' : '';
+  const bottom = index === 0 ? 'mb-3 rounded-b-card pb-4' : 'pb-2';
+  return (
+    <View className={`gap-2 bg-card px-4 ${top} ${bottom}`}>
+      {heading ? (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Heading>{heading.title}</Heading>
+          <Caption>{heading.caption}</Caption>
+        </View>
+      ) : null}
+      {isTop ? null : <View className="h-px bg-page" />}
+      {renderRow(section.items[index]!)}
+    </View>
+  );
+}
+const StableLine = memo(LineView) as typeof LineView;
+
+function linesOf<T>(sections: readonly Section<T>[]): Line<T>[] {
+  return sections
+    .flatMap(section => section.items.map((_, index) => ({section, index})))
+    .reverse();
+}
+
+/** A virtualised list with one card per section, below the cards given as children. */
+export function CardList<T>({
+  sections,
+  renderRow,
+  firstRows = 10,
+  children,
+}: PropsWithChildren<Props<T>>) {
+  const lines = useMemo(() => linesOf(sections), [sections]);
+  const renderItem = useCallback(
+    ({item}: {item: Line<T>}) => <StableLine {...item} renderRow={renderRow} />,
+    [renderRow],
+  );
+  return (
+    <FlatList
+      {...useScrolling<FlatList>()}
+      data={lines}
+      renderItem={renderItem}
+      initialNumToRender={firstRows}
+      maxToRenderPerBatch={5}
+      windowSize={5}
+      ListHeaderComponent={
+        <Header>
+          <StorageNotices />
+          <HealthNotices />
+          {children}
+        </Header>
+      }
+    />
+  );
+}
+
+// The empty last child makes a gap below the cards only when there is a card.
+const Header = ({children}: PropsWithChildren) => (
+  <View className="gap-3">
+    {children}
+    <View />
+  </View>
+);
