@@ -58,6 +58,8 @@ it('gives the purposes that iOS demands, as the English table words them', () =>
       'NSHealthShareUsageDescription',
       'NSHealthUpdateUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
+      // The upload check finds react-native-blob-util's code for reading photos.
+      'NSPhotoLibraryUsageDescription',
     ]),
   );
   expect(info).toMatchObject(readTable('Shared', 'en', 'InfoPlist'));
