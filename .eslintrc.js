@@ -35,6 +35,7 @@ module.exports = {
   },
   overrides: [
     {files: ['*.mts'], parser: '@typescript-eslint/parser'},
+    {files: ['e2e/**'], env: {browser: true}, globals: {preview: 'readonly'}},
     {files: TESTS, env: {jest: true, node: true}},
     {
       files: ['src/**', 'index.js'],
@@ -71,6 +72,7 @@ module.exports = {
             property,
             message: OFFLINE,
           })),
+          {property: 'toSorted', message: 'Hermes lacks it.'},
         ],
         'no-restricted-imports': [
           'error',

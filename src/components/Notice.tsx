@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Card} from './Card';
 import {Icon, IconBadge, type Glyph} from './Icon';
 import {Heading, Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 /** One line of information or warning, inside a card. */
 export function Note({
@@ -14,6 +15,7 @@ export function Note({
   text: string;
   warning?: boolean;
 }) {
+  useAnnouncement(warning && text);
   return (
     <View
       role={warning ? 'alert' : undefined}

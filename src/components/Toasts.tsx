@@ -1,22 +1,16 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import {GUTTER} from '../themes/layout';
+import {GUTTER, TAB_BAR} from '../themes/layout';
 import {Note} from './Notice';
 
-function ToastCard({text1, type, isVisible}: ToastConfigParams<unknown>) {
-  useEffect(() => {
-    if (isVisible && text1) {
-      AccessibilityInfo.announceForAccessibility(text1);
-    }
-  }, [isVisible, text1]);
+function ToastCard({text1, isVisible}: ToastConfigParams<unknown>) {
   return isVisible && text1 ? (
-    <View className="w-11/12 rounded-card border border-line bg-card p-4">
-      <Note text={text1} warning={type === 'error'} />
+    <View className="w-11/12 rounded-card border border-mark bg-tint p-4">
+      <Note text={text1} warning />
     </View>
   ) : null;
 }
@@ -24,8 +18,16 @@ function ToastCard({text1, type, isVisible}: ToastConfigParams<unknown>) {
 const render = (params: ToastConfigParams<unknown>) => (
   <ToastCard {...params} />
 );
-const CONFIG: ToastConfig = {success: render, error: render};
+const CONFIG: ToastConfig = {error: render};
 
 export function Toasts() {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + GUTTER} />;
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={
+        useSafeAreaInsets().bottom + TAB_BAR.margin + TAB_BAR.height + GUTTER
+      }
+    />
+  );
 }

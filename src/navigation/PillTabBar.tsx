@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
-import {Pressable, View} from 'react-native';
+import {Platform, Pressable, View, type ViewProps} from 'react-native';
 import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
 import {Icon, type Glyph} from '../components/Icon';
 import {Text} from '../components/Text';
@@ -19,6 +19,13 @@ const GLYPHS: Record<TabName, Glyph> = {
   Goals: Target,
   Settings,
 };
+// iOS has no trait for a tab: there it is a button in a tab bar.
+const ROLES: Record<
+  'tab' | 'bar',
+  Pick<ViewProps, 'role' | 'accessibilityRole'>
+> = Platform.OS === 'ios'
+  ? {tab: {role: 'button'}, bar: {accessibilityRole: 'tabbar'}}
+  : {tab: {role: 'tab'}, bar: {role: 'tablist'}};
 const ACTIVE_SCALE = 1.08;
 
 function Tab({
@@ -39,7 +46,7 @@ function Tab({
   );
   return (
     <Pressable
-      role="tab"
+      {...ROLES.tab}
       aria-label={label}
       aria-selected={isActive}
       accessibilityShowsLargeContentViewer
@@ -71,7 +78,7 @@ export function PillTabBar({state, navigation, insets}: BottomTabBarProps) {
         bottom: insets.bottom + margin,
       }}>
       <View className="absolute inset-0 rounded-[40px] border border-line bg-card opacity-95" />
-      <View role="tablist" className="flex-1 flex-row px-2">
+      <View {...ROLES.bar} className="flex-1 flex-row px-2">
         {state.routes.map(({key, name}, index) => (
           <Tab
             key={key}

@@ -34,7 +34,6 @@ interface Props {
 
 const LABEL_SIZE = 11;
 const MOST_LABEL_SCALE = 1.4;
-const STEP_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 /** Fills the width of a card. */
 export function Chart({model, height = 170, zoom}: Props) {
@@ -93,7 +92,10 @@ export function Chart({model, height = 170, zoom}: Props) {
           aria-valuetext={
             reading ? sentence(reading.title, reading.spoken) : model.summary
           }
-          accessibilityActions={STEP_ACTIONS}
+          accessibilityActions={[
+            {name: 'increment', label: t('common.chart.next')},
+            {name: 'decrement', label: t('common.chart.previous')},
+          ]}
           onAccessibilityAction={event =>
             step(event.nativeEvent.actionName === 'increment' ? 1 : -1)
           }>

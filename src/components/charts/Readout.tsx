@@ -25,8 +25,8 @@ export function Readout({reading, hint, onStep}: Props) {
   const {t} = useTexts();
   const stacked = useStacked();
   return (
-    <View className={stacked ? 'gap-2' : 'flex-row items-center gap-2'}>
-      <View className={stacked ? '' : 'flex-1'}>
+    <View className={stacked ? 'gap-2' : 'flex-row items-start gap-2'}>
+      <View className={stacked ? '' : 'min-h-11 flex-1 justify-center'}>
         {reading ? (
           <Tile
             label={reading.title}

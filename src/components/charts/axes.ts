@@ -12,7 +12,7 @@ export interface Axis {
   ticks: Tick[];
 }
 
-const MOST_STEPS = 4;
+const MOST_STEPS = 5;
 const PACE_STEPS_SEC = [5, 10, 15, 30, 60, 120, 300];
 
 function steppedAxis(
@@ -40,9 +40,8 @@ export function numberAxis(
   high: number,
   label: (value: number) => string,
   leastStep = 1,
-  mostSteps = MOST_STEPS,
 ): Axis {
-  const rough = Math.max((high - low) / mostSteps, leastStep);
+  const rough = Math.max((high - low) / MOST_STEPS, leastStep);
   const power = 10 ** Math.floor(Math.log10(rough));
   const step =
     [1, 2, 5].map(factor => factor * power).find(size => size >= rough) ??
@@ -54,7 +53,7 @@ export function numberAxis(
 export function paceAxis(fastest: number, slowest: number): Axis {
   const [low, high] = [fastest - 5, slowest + 5];
   const step =
-    PACE_STEPS_SEC.find(size => (high - low) / size <= MOST_STEPS + 1) ?? 600;
+    PACE_STEPS_SEC.find(size => (high - low) / size <= MOST_STEPS) ?? 600;
   const {from, to, ticks} = steppedAxis(low, high, step, clockText);
   return {from: to, to: from, ticks};
 }

@@ -15,7 +15,7 @@ interface Options {
   range: DayRange;
   unit: CalendarUnit;
   metric: Metric;
-  /** A line instead of bars. */
+  /** A line instead of bars. The last step, which is not over, is a dot beside it. */
   asLine?: boolean;
   onOpen?: (range: DayRange) => void;
 }
@@ -56,6 +56,7 @@ export function periodChart(
   const peakStep = steps[stops.findIndex(({y}) => y === peak && y > 0)];
 
   const color = roles.mark;
+  const finished = points.slice(0, -1);
   const line: Series = {shape: 'line', points, color};
   return {
     label: t(`charts.per.${unit}`, {metric: t(`common.metrics.${metric}`)}),
@@ -73,7 +74,11 @@ export function periodChart(
       metric === 'pace'
         ? [line, {shape: 'dots', points, color, width: 8}]
         : asLine
-          ? [{shape: 'area', points, color, opacity: 0.15}, line]
+          ? [
+              {shape: 'area', points: finished, color, opacity: 0.15},
+              {...line, points: finished},
+              {shape: 'dots', points: points.slice(-1), color},
+            ]
           : [{shape: 'bars', points, color}],
     stops,
     readingAt: index => ({

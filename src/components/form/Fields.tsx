@@ -14,6 +14,7 @@ import {MAX_HR_LIMITS} from '../../stats/heartRate';
 import {usePalette} from '../../themes/palette';
 import typography from '../../themes/typography.json';
 import {Caption, Text} from '../Text';
+import {useAnnouncement} from '../useAnnouncement';
 
 interface FieldProps<Fields extends FieldValues, Values> {
   control: Control<Fields, unknown, Values>;
@@ -27,17 +28,21 @@ function Labelled({
   children,
 }: PropsWithChildren<{label: string; error?: string}>) {
   const {t, format} = useTexts();
+  const message =
+    error &&
+    t(`goals.errors.${error as FormError}`, {
+      ...MAX_HR_LIMITS,
+      nameLength: GOAL_LIMITS.nameLength,
+      longestKm: format.exactKm(GOAL_LIMITS.longestKm),
+    });
+  useAnnouncement(message && `${label}: ${message}`);
   return (
     <View className="gap-1">
       <Caption>{label}</Caption>
       {children}
-      {error ? (
+      {message ? (
         <Text role="alert" size="caption" tone="bad">
-          {t(`goals.errors.${error as FormError}`, {
-            ...MAX_HR_LIMITS,
-            nameLength: GOAL_LIMITS.nameLength,
-            longestKm: format.exactKm(GOAL_LIMITS.longestKm),
-          })}
+          {message}
         </Text>
       ) : null}
     </View>

@@ -5,8 +5,8 @@ import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
 import {RoundButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {Ring} from '../../../components/Progress';
+import {IconBadge} from '../../../components/Icon';
+import {Bar} from '../../../components/Progress';
 import {Row} from '../../../components/Row';
 import {useBests} from '../../../hooks/bests';
 import {useGoalChanges, useGoals} from '../../../hooks/goals';
@@ -37,15 +37,15 @@ export function AutoGoalsCard({runs}: {runs: readonly CountedRun[]}) {
           <View key={goal.key} className="flex-row items-center gap-2">
             <View className="flex-1">
               <Row
-                leading={
-                  <Ring progress={goal.progress}>
-                    <Icon glyph={GLYPHS[goal.kind]} size={18} />
-                  </Ring>
-                }
+                leading={<IconBadge glyph={GLYPHS[goal.kind]} />}
                 title={title}
                 caption={caption}
-                spoken={autoGoalTexts(aloud(texts), goal).caption}
-              />
+                spoken={autoGoalTexts(aloud(texts), goal).caption}>
+                {/* A time to beat is always 99% done, which says nothing. */}
+                {goal.kind === 'fastestTime' ? null : (
+                  <Bar progress={goal.progress} />
+                )}
+              </Row>
             </View>
             <RoundButton
               label={t('goals.auto.dismiss', {goal: title})}

@@ -42,6 +42,9 @@ export function GoalForm<Fields extends FieldValues, Values>(
     }
   }, [stage, stack]);
 
+  // The message about the fields ends with the form.
+  useEffect(() => () => Toast.hide(), []);
+
   const save = form.handleSubmit(
     values => stage === 'editing' && onSave(values) && finish(),
     () => Toast.show({type: 'error', text1: t('goals.form.invalid')}),

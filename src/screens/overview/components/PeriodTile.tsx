@@ -44,13 +44,14 @@ export function PeriodTile({
     periodOf(unit, range.first, -1),
     sharedSince,
   );
-  const against = t(
-    canCompare
-      ? `overview.against.${weeksAgo ? 'whole' : unit}`
-      : 'overview.notShared',
-  );
+
   const changeIn = (metric: Metric) =>
     canCompare ? changeOf(metric, totals, previous) : null;
+  const before = t(`overview.before.${weeksAgo ? 'whole' : unit}`);
+  const against = (key: 'as' | 'than' | 'comparedWith') =>
+    canCompare
+      ? t(`overview.against.${key}`, {before})
+      : t('overview.notShared');
   const onCourseM = isFullyShared(range, sharedSince)
     ? period.onCourseForM
     : null;
@@ -73,7 +74,7 @@ export function PeriodTile({
       value={sentence(
         dates,
         spokenTotals(texts, totals),
-        against,
+        against('comparedWith'),
         ...spokenChanges,
         onCourse(aloud(texts)),
       )}
@@ -90,7 +91,11 @@ export function PeriodTile({
       <TotalsBlock
         totals={totals}
         changeIn={changeIn}
-        against={<Caption size="small">{against}</Caption>}
+        against={
+          <Caption size="small">
+            {against(changeIn('distance') === 0 ? 'as' : 'than')}
+          </Caption>
+        }
       />
       {onCourseM === null ? null : (
         <View className="flex-row items-center gap-2">

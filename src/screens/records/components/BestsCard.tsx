@@ -4,13 +4,14 @@ import {Columns} from '../../../components/Columns';
 import {Highlight} from '../../../components/Highlight';
 import {Note} from '../../../components/Notice';
 import {Bar} from '../../../components/Progress';
-import {Caption} from '../../../components/Text';
+import {Caption, Heading} from '../../../components/Text';
 import {useBests} from '../../../hooks/bests';
 import {useOpen} from '../../../hooks/navigation';
 import {raceDistanceName} from '../../../i18n/goalPhrases';
 import {NO_VALUE} from '../../../i18n/quantities';
 import {useTexts} from '../../../i18n/texts';
 import type {CountedRun} from '../../../models/history';
+import {shareOf} from '../../../stats/goals/progress';
 import {RetryButton} from '../../shared/Notices';
 
 export function BestsCard({runs}: {runs: readonly CountedRun[]}) {
@@ -22,7 +23,26 @@ export function BestsCard({runs}: {runs: readonly CountedRun[]}) {
     status === 'complete' ? 'records.noBest' : 'records.provisional',
   );
   return (
-    <Card title={t('records.bests')}>
+    <Card>
+      {/* The progress takes no room of its own, so that nothing moves when it ends. */}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Heading>{t('records.bests')}</Heading>
+        {status === 'scanning' ? (
+          <>
+            <Caption>
+              {t('records.scanning', {
+                percent: format.measure(
+                  'percent',
+                  Math.floor(100 * shareOf(done, total)),
+                ),
+              })}
+            </Caption>
+            <View className="absolute -bottom-2 left-0 right-0">
+              <Bar progress={shareOf(done, total)} />
+            </View>
+          </>
+        ) : null}
+      </View>
       <Columns perRow={2}>
         {bests.map(({distanceM, best}) => (
           <Highlight
@@ -42,19 +62,6 @@ export function BestsCard({runs}: {runs: readonly CountedRun[]}) {
           />
         ))}
       </Columns>
-      {status === 'scanning' ? (
-        <View className="gap-1">
-          <Bar progress={done / total} />
-          <Caption>
-            {total === 0
-              ? t('records.scanStarting')
-              : t('records.scanning', {
-                  done: format.number(done),
-                  total: format.number(total),
-                })}
-          </Caption>
-        </View>
-      ) : null}
       {status === 'incomplete' ? (
         <>
           <Note warning text={t('records.incomplete')} />

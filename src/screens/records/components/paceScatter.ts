@@ -42,7 +42,6 @@ export function paceScatter(
     axisEndM * 1.02,
     metres => format.exactKm(metres / 1000),
     LEAST_DISTANCE_STEP_M,
-    5,
   );
   const y = paceAxis(
     ...extentWithoutOutliers(
@@ -64,7 +63,7 @@ export function paceScatter(
       return {x: fromM + width / 2, y: paceSecPerKm!, width};
     });
   const [opacity, width] =
-    stops.length > 1000 ? [0.3, 3] : stops.length > 100 ? [0.45, 5] : [0.8, 9];
+    stops.length > 1000 ? [0.7, 3] : stops.length > 100 ? [0.8, 4] : [1, 9];
   const entries: LegendEntry[] = [
     {
       label: t('pace.legend.run'),

@@ -37,7 +37,7 @@ const legendOf = (
           ? t('run.from', {pace: format.duration(from)})
           : `${format.duration(from)}–${format.duration(to)}`;
     return {
-      label: `${t(`run.bands.${band}`)} ${paces}`,
+      label: `${t(`run.bands.${band}`)}: ${paces}`,
       series: {
         shape: 'line',
         points: [],

@@ -23,10 +23,11 @@ export function SwitchRow({title, caption, isOn, onSwitch}: Props) {
         <Caption>{caption}</Caption>
       </Pressable>
       <Switch
-        aria-label={title}
+        accessibilityLabel={title}
         value={isOn}
         onValueChange={onSwitch}
-        trackColor={{true: roles.mark}}
+        trackColor={{true: roles.mark, false: roles.muted}}
+        ios_backgroundColor={roles.muted}
       />
     </View>
   );

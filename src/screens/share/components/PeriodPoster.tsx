@@ -9,8 +9,7 @@ import type {DayRange} from '../../../models/time';
 import {isoOfDay} from '../../../stats/calendar';
 import {totalsIn} from '../../../stats/totals';
 import {usePalette} from '../../../themes/palette';
-import typography from '../../../themes/typography.json';
-import {PICTURE, Poster} from './Poster';
+import {MEDIUM, PICTURE, Poster} from './Poster';
 
 const HEADROOM = 1.12;
 
@@ -64,7 +63,7 @@ export function PeriodPoster({
             key={x}
             transform={`translate(${frame.toX(x)} ${frame.toY(y) - 4})${isWeek ? '' : ' rotate(-90) translate(0 3)'}`}
             textAnchor={isWeek ? 'middle' : 'start'}
-            fontFamily={typography.fonts.medium}
+            {...MEDIUM}
             fontSize={isWeek ? 12 : 8.5}
             fill={palette.roles.text}>
             {format.kmNumber(y, 1)}

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, G, LinearGradient, Rect, Stop, Text} from 'react-native-svg';
 import {GRADIENT_STOPS} from '../../../components/Backdrop';
@@ -19,6 +19,9 @@ const LEFT = 30;
 /** The room for a poster's chart or map. */
 export const PICTURE = {width: WIDTH - 2 * LEFT, height: 220};
 
+/** On iOS an SVG text takes the face by its weight, whatever the family's name says. */
+export const MEDIUM = {fontFamily: typography.fonts.medium, fontWeight: '500'};
+
 interface Props {
   fileName: string;
   title: string;
@@ -28,6 +31,8 @@ interface Props {
   footnote?: string | null;
   /** Below the image, for the user only. */
   note?: string;
+  /** Mounted where the image covers it. */
+  behind?: ReactNode;
 }
 
 /** The image to share, with its button. Children are SVG shapes within `PICTURE`. */
@@ -38,6 +43,7 @@ export function Poster({
   stats,
   footnote,
   note,
+  behind,
   children,
 }: PropsWithChildren<Props>) {
   const {t} = useTexts();
@@ -50,7 +56,7 @@ export function Poster({
     fontSize: 12,
     fill: roles.muted,
   };
-  const large = {fontFamily: typography.fonts.medium, fill: roles.text};
+  const large = {...MEDIUM, fill: roles.text};
   const description = sentence(
     t('share.preview'),
     title,
@@ -64,6 +70,7 @@ export function Poster({
         role="img"
         aria-label={description}
         className="overflow-hidden rounded-xl">
+        <View className="pointer-events-none absolute -z-10">{behind}</View>
         <Svg
           ref={image}
           width={width}

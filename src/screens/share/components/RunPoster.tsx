@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {View} from 'react-native';
 import {G, Image, Rect} from 'react-native-svg';
 import {useTrack} from '../../../hooks/details';
 import {useRouteMap} from '../../../hooks/media';
@@ -26,52 +25,50 @@ export function RunPoster({run}: {run: CountedRun}) {
   }
   const region = regionOf(stretches);
   return (
-    <>
-      {region && !mapPng ? (
-        // Unseen: it is here only to make the picture of the map.
-        <View aria-hidden className="pointer-events-none absolute opacity-0">
+    <Poster
+      // Only a map that renders can make the picture of itself.
+      behind={
+        region && !mapPng ? (
           <RouteMap
             {...PICTURE}
             region={region}
             stretches={[]}
             onPicture={setMapPng}
           />
-        </View>
-      ) : null}
-      <Poster
-        fileName={`run-${isoOfDay(run.day)}.png`}
-        title={format.date(run.day, 'spoken')}
-        distance={format.km(run.distanceM)}
-        note={region ? t('share.routeNote') : undefined}
-        stats={[
-          {label: t('run.duration'), value: format.duration(run.durationSec)},
-          {
-            label: t('common.metrics.pace'),
-            value: format.pace(run.paceSecPerKm),
-          },
-          {
-            label: t('common.metrics.energy'),
-            value: format.kcal(run.energyKcal),
-          },
-        ]}>
-        {region ? (
-          <G>
-            <Rect {...PICTURE} rx={12} fill={roles.page} />
-            {mapPng ? (
-              <Image
-                {...PICTURE}
-                href={{uri: `data:image/png;base64,${mapPng}`}}
-              />
-            ) : null}
-            <RouteLines
+        ) : null
+      }
+      fileName={`run-${isoOfDay(run.day)}.png`}
+      title={format.date(run.day, 'spoken')}
+      distance={format.km(run.distanceM)}
+      note={region ? t('share.routeNote') : undefined}
+      stats={[
+        {label: t('run.duration'), value: format.duration(run.durationSec)},
+        {
+          label: t('common.metrics.pace'),
+          value: format.pace(run.paceSecPerKm),
+        },
+        {
+          label: t('common.metrics.energy'),
+          value: format.kcal(run.energyKcal),
+        },
+      ]}>
+      {region ? (
+        <G>
+          <Rect {...PICTURE} rx={12} fill={roles.page} />
+          {mapPng ? (
+            <Image
               {...PICTURE}
-              region={region}
-              stretches={stretches}
-              colors={paceBands}
+              href={{uri: `data:image/png;base64,${mapPng}`}}
             />
-          </G>
-        ) : null}
-      </Poster>
-    </>
+          ) : null}
+          <RouteLines
+            {...PICTURE}
+            region={region}
+            stretches={stretches}
+            colors={paceBands}
+          />
+        </G>
+      ) : null}
+    </Poster>
   );
 }
