@@ -39,10 +39,8 @@ test.describe('charts', () => {
     await phone.tap('This week');
     await expect(phone.button('Zoom in')).toBeDisabled();
     await phone.tap('Zoom out');
-    await expect(phone.tile('Totals')).toContainText('16.00 km');
-    await expect(
-      phone.text('1 – 14 Jan 2027').or(phone.text(/Dec 2026 – .* Jan 2027/)),
-    ).toBeVisible();
+    await expect(phone.text('28 Dec 2026 – 10 Jan 2027')).toBeVisible();
+    await expect(phone.tile('Totals')).toContainText('24.00 km');
     await phone.tap('Zoom in');
     await expect(phone.button('Zoom in')).toBeDisabled();
 
@@ -246,10 +244,11 @@ test('settings refuse a maximum out of range, and explain denied reminders', asy
   await phone.open(history);
   await phone.tab('Settings');
   await phone.fill({'Maximum heart rate': '231'});
+  await page.keyboard.press('Enter');
+  await expect(phone.text('Enter a value from 120 to 230')).toBeVisible();
   await page.evaluate(() => (preview.reminders.permitted = false));
   const reminders = page.getByRole('switch', {name: 'Reminders'});
   await reminders.click();
-  await expect(phone.text('Enter a value from 120 to 230')).toBeVisible();
   await expect(phone.screen()).toContainText('notifications are not allowed');
   await expect(reminders).not.toBeChecked();
   expect((await phone.stored()).settings).toMatchObject({

@@ -1,5 +1,5 @@
 import {test as base, expect} from '@playwright/test';
-import {addSafeAreas} from '../preview/server/phoneBrowser';
+import {addSafeAreas, swipe} from '../preview/server/phoneBrowser';
 import {at} from '../testing/builders';
 
 export {expect};
@@ -61,26 +61,7 @@ function phoneOn(page, devtools) {
     },
     stored: () =>
       page.evaluate(() => JSON.parse(localStorage.getItem('saved'))),
-    /** Moves fingers over an element; each is [from, to] as shares of its width. */
-    async swipe(element, ...fingers) {
-      await element.scrollIntoViewIfNeeded();
-      const {x, y, width, height} = await element.boundingBox();
-      const STEPS = 12;
-      for (let step = 0; step <= STEPS; step++) {
-        await devtools.send('Input.dispatchTouchEvent', {
-          type: step === 0 ? 'touchStart' : 'touchMove',
-          touchPoints: fingers.map(([from, to], id) => ({
-            id,
-            x: x + width * (from + ((to - from) * step) / STEPS),
-            y: y + height / 2,
-          })),
-        });
-      }
-      await devtools.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-      });
-    },
+    swipe: (element, ...fingers) => swipe(devtools, element, ...fingers),
   };
 }
 

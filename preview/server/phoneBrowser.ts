@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
-import type {Page} from '@playwright/test';
+import type {CDPSession, Locator, Page} from '@playwright/test';
 
 function findChromium(): string {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
@@ -37,4 +37,30 @@ export async function addSafeAreas(page: Page) {
     insets: {top: 47, bottom: 34},
   });
   return devtools;
+}
+
+const SWIPE_STEPS = 12;
+
+/** Moves fingers sideways over an element; each is [from, to] as shares of its width. */
+export async function swipe(
+  devtools: CDPSession,
+  element: Locator,
+  ...fingers: [number, number][]
+) {
+  await element.scrollIntoViewIfNeeded();
+  const {x, y, width, height} = (await element.boundingBox())!;
+  for (let step = 0; step <= SWIPE_STEPS; step++) {
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: fingers.map(([from, to], id) => ({
+        id,
+        x: x + width * (from + ((to - from) * step) / SWIPE_STEPS),
+        y: y + height / 2,
+      })),
+    });
+  }
+  await devtools.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }

@@ -43,7 +43,16 @@ export async function startPreview(data: LocalHealthData | null, port: number) {
   };
   await build({
     ...config,
-    plugins: [rnw({jsxImportSource: 'nativewind'})],
+    plugins: [
+      rnw({
+        jsxImportSource: 'nativewind', // Only the swipeable row needs the plugin here, and it triples the build's time if run on everything.
+        babel: file => ({
+          plugins: file.includes('Swipeable')
+            ? ['react-native-worklets/plugin']
+            : [],
+        }),
+      }),
+    ],
     css: {postcss: {plugins: [browserTailwind()]}},
     resolve: {
       alias: {

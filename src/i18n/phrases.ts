@@ -1,10 +1,4 @@
-import type {
-  CountedRun,
-  DropReason,
-  History,
-  Metric,
-  Totals,
-} from '../models/history';
+import type {CountedRun, History, Metric, Totals} from '../models/history';
 import {isDistanceKind, type MilestoneKind} from '../stats/milestoneSteps';
 import type {NextMilestone} from '../stats/milestones';
 import {MARATHON_M} from '../stats/pace';
@@ -125,9 +119,3 @@ export function countSentence(
     format.runs(runs.length),
   );
 }
-
-export const whyDropped = (
-  texts: Texts,
-  reason: DropReason,
-  kept: CountedRun,
-) => texts.t(`count.reasons.${reason}`, {source: sourceName(texts, kept)});

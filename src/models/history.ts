@@ -14,7 +14,7 @@ export type DropReason =
   | 'leftOutWith';
 
 export interface DroppedWorkout {
-  workout: CountedRun;
+  workout: Run;
   reason: DropReason;
 }
 

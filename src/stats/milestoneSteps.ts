@@ -1,17 +1,14 @@
-import {HALF_MARATHON_M, MARATHON_M, millimetres} from './pace';
+import {HALF_MARATHON_M, MARATHON_M, leastReaching} from './pace';
 
-export const MILESTONE_KINDS = [
-  'runCount',
-  'runOverKm',
-  'raceDistanceKm',
-  'totalKm',
-  'weekKm',
-  'monthKm',
-  'yearKm',
-  'weekStreak',
-] as const;
-
-export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
+export type MilestoneKind =
+  | 'runCount'
+  | 'runOverKm'
+  | 'raceDistanceKm'
+  | 'totalKm'
+  | 'weekKm'
+  | 'monthKm'
+  | 'yearKm'
+  | 'weekStreak';
 
 interface Ladder {
   first: readonly number[];
@@ -21,16 +18,14 @@ interface Ladder {
   needs(step: number): number;
 }
 
-// Totals are compared at whole millimetres, so half of one below a step rounds up to it.
-const atLeast = (metres: number) => (millimetres(metres) - 0.5) / 1000;
 const count = (step: number) => step;
-const kilometres = (step: number) => atLeast(step * 1000);
+const kilometres = (step: number) => leastReaching(step * 1000);
 
 const LADDERS: Record<MilestoneKind, Ladder> = {
   runCount: {first: [1, 10, 25, 50, 100], thenEach: 100, needs: count},
   runOverKm: {
     first: [5, 10, 15, 20, 25, 30, 50, 100],
-    needs: step => atLeast(step * 1000 + 0.001),
+    needs: step => leastReaching(step * 1000 + 0.001),
   },
   raceDistanceKm: {
     first: [HALF_MARATHON_M / 1000, MARATHON_M / 1000],

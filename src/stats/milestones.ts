@@ -1,8 +1,7 @@
 import type {CountedRun} from '../models/history';
 import type {Day} from '../models/time';
-import {periodOf, weekdayOf} from './calendar';
+import {periodOf} from './calendar';
 import {
-  MILESTONE_KINDS,
   isDistanceKind,
   stepAt,
   type MilestoneKind,
@@ -45,74 +44,92 @@ function nextUp(step: Step, done: number): NextMilestone {
   return {kind, value, done, left: target - done, progress};
 }
 
+/** How far one kind has come, and its next step. */
+const tallyOf = (kind: MilestoneKind) => ({amount: 0, step: stepAt(kind, 0)});
+
 export function milestonesOf(
   runs: readonly CountedRun[],
   today: Day,
 ): MilestoneFigures {
   const reached: Milestone[] = [];
-  const steps = MILESTONE_KINDS.map(kind => stepAt(kind, 0));
-  let longestM = 0;
-  let totalM = 0;
-  let weekM = 0;
-  let monthM = 0;
-  let yearM = 0;
-  let streak = 0;
+  const count = tallyOf('runCount');
+  const over = tallyOf('runOverKm');
+  const race = tallyOf('raceDistanceKm');
+  const total = tallyOf('totalKm');
+  const week = tallyOf('weekKm');
+  const month = tallyOf('monthKm');
+  const year = tallyOf('yearKm');
+  const streak = tallyOf('weekStreak');
+  const tallies = [count, over, race, total, week, month, year, streak];
   let weekEnd = -Infinity;
   let monthEnd = -Infinity;
   let yearEnd = -Infinity;
 
   function enterDay(day: Day) {
     if (day > weekEnd) {
-      streak = day > weekEnd + 7 ? 0 : streak;
-      weekEnd = day - weekdayOf(day) + 6;
-      weekM = 0;
+      streak.amount = day > weekEnd + 7 ? 0 : streak.amount;
+      weekEnd = periodOf('week', day).last;
+      week.amount = 0;
     }
     if (day > monthEnd) {
       monthEnd = periodOf('month', day).last;
-      monthM = 0;
+      month.amount = 0;
     }
     if (day > yearEnd) {
       yearEnd = periodOf('year', day).last;
-      yearM = 0;
+      year.amount = 0;
     }
   }
-  // In the order of MILESTONE_KINDS.
-  const amountsAfter = (count: number) => [
-    count,
-    longestM,
-    longestM,
-    totalM,
-    weekM,
-    monthM,
-    yearM,
-    streak,
-  ];
 
+  // No distance step can be reached before the total has grown to this.
+  let quietUntilM = 0;
   for (let i = 0; i < runs.length; i++) {
     const run = runs[i]!;
-    const startsWeek = run.day > weekEnd;
-    enterDay(run.day);
-    streak += startsWeek ? 1 : 0;
-    longestM = run.distanceM > longestM ? run.distanceM : longestM;
-    totalM += run.distanceM;
-    weekM += run.distanceM;
-    monthM += run.distanceM;
-    yearM += run.distanceM;
+    const {day, distanceM} = run;
+    const startsWeek = day > weekEnd;
+    const isLongest = distanceM > over.amount;
+    if (startsWeek || day > monthEnd) {
+      enterDay(day);
+      streak.amount += startsWeek ? 1 : 0;
+    }
+    if (isLongest) {
+      over.amount = race.amount = distanceM;
+    }
+    count.amount++;
+    total.amount += distanceM;
+    week.amount += distanceM;
+    month.amount += distanceM;
+    year.amount += distanceM;
 
-    const amounts = amountsAfter(i + 1);
-    for (let k = 0; k < amounts.length; k++) {
-      while (amounts[k]! >= steps[k]!.needs) {
-        const {kind, index, value} = steps[k]!;
-        reached.push({kind, value, run});
-        steps[k] = stepAt(kind, index + 1);
+    if (
+      isLongest ||
+      total.amount >= quietUntilM ||
+      count.amount >= count.step.needs ||
+      streak.amount >= streak.step.needs
+    ) {
+      for (let k = 0; k < tallies.length; k++) {
+        const tally = tallies[k]!;
+        while (tally.amount >= tally.step.needs) {
+          const {kind, index, value} = tally.step;
+          reached.push({kind, value, run});
+          tally.step = stepAt(kind, index + 1);
+        }
       }
+      const nearestM = Math.min(
+        total.step.needs - total.amount,
+        week.step.needs - week.amount,
+        month.step.needs - month.amount,
+        year.step.needs - year.amount,
+      );
+      // A metre early, to be safe from float noise.
+      quietUntilM = total.amount + nearestM - 1;
     }
   }
 
   enterDay(today);
-  const next = amountsAfter(runs.length)
-    .map((done, k) => nextUp(steps[k]!, done))
-    .filter(({value}) => Number.isFinite(value))
+  const next = tallies
+    .filter(({step}) => step.value < Infinity)
+    .map(({step, amount}) => nextUp(step, amount))
     .sort((a, b) => b.progress - a.progress);
-  return {reached, next, streakWeeks: streak};
+  return {reached, next, streakWeeks: streak.amount};
 }

@@ -1,5 +1,5 @@
 import type {CountedRun} from '../models/history';
-import {HALF_MARATHON_M, MARATHON_M, millimetres} from './pace';
+import {HALF_MARATHON_M, MARATHON_M, leastReaching} from './pace';
 import {totalsOf} from './totals';
 
 const LOWER_EDGES_M = [
@@ -12,7 +12,10 @@ const LOWER_EDGES_M = [
   30_000,
   MARATHON_M,
 ];
-const UPPER_EDGES_MM = [...LOWER_EDGES_M.slice(1).map(millimetres), Infinity];
+const UPPER_EDGES_M = [...LOWER_EDGES_M.slice(1).map(leastReaching), Infinity];
+
+// Float noise must not break a tie, which goes to the earlier run.
+const TIE_SEC = 1e-6;
 
 export interface DistanceBand {
   fromM: number;
@@ -32,20 +35,22 @@ export function paceByDistance(runs: readonly CountedRun[]): DistanceBand[] {
     paceSecPerKm: null,
     fastest: null,
   }));
-  for (let i = 0; i < runs.length; i++) {
+  for (let i = 0, count = runs.length; i < count; i++) {
     const run = runs[i]!;
-    if (run.paceSecPerKm === null) {
-      continue;
-    }
-    const distanceMm = millimetres(run.distanceM);
-    let index = 0;
-    while (distanceMm >= UPPER_EDGES_MM[index]!) {
-      index++;
-    }
-    const band = bands[index]!;
-    band.runs.push(run);
-    if (run.paceSecPerKm < (band.fastest?.paceSecPerKm ?? Infinity)) {
-      band.fastest = run;
+    const {distanceM, paceSecPerKm} = run;
+    if (paceSecPerKm !== null) {
+      let index = 0;
+      while (distanceM >= UPPER_EDGES_M[index]!) {
+        index++;
+      }
+      const band = bands[index]!;
+      band.runs.push(run);
+      if (
+        band.fastest === null ||
+        paceSecPerKm < band.fastest.paceSecPerKm! - TIE_SEC
+      ) {
+        band.fastest = run;
+      }
     }
   }
   bands.forEach(band => {

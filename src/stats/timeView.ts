@@ -42,20 +42,15 @@ export function zoomRange(
   return {first, last: first + days - 1};
 }
 
-/** The whole weeks and years from the first run until today. */
-export function historyLimits(
+/** How far zooming out from `shown` can go: back to the first run's year, and no further ahead than this week. */
+export const zoomLimits = (
   runs: readonly CountedRun[],
   today: Day,
-): DayRange {
-  const firstDay = runs[0]?.day ?? today;
-  return {
-    first: Math.min(
-      periodOf('year', firstDay).first,
-      periodOf('week', firstDay).first,
-    ),
-    last: Math.max(periodOf('year', today).last, periodOf('week', today).last),
-  };
-}
+  shown: DayRange,
+): DayRange => ({
+  first: Math.min(shown.first, periodOf('year', runs[0]?.day ?? today).first),
+  last: Math.max(shown.last, periodOf('week', today).last),
+});
 
 /** The step that cuts a range into few enough bars to read. */
 export function barUnitOf(range: DayRange): CalendarUnit {

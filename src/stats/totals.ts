@@ -1,5 +1,5 @@
 import type {CountedRun, Metric, Totals} from '../models/history';
-import type {CalendarUnit, DayRange} from '../models/time';
+import type {CalendarUnit, Day, DayRange} from '../models/time';
 import {periodOf} from './calendar';
 import {paceOf} from './pace';
 import {firstIndexWhere} from './search';
@@ -12,15 +12,20 @@ export function totalsOf(runs: readonly CountedRun[]): Totals {
   let pacedSec = 0;
   let energyKcal = 0;
   let runsWithEnergy = 0;
-  for (let i = 0; i < runs.length; i++) {
-    const run = runs[i]!;
-    distanceM += run.distanceM;
-    if (run.paceSecPerKm !== null) {
-      pacedM += run.distanceM;
-      pacedSec += run.durationSec;
+  for (let i = 0, count = runs.length; i < count; i++) {
+    const {
+      distanceM: metres,
+      durationSec,
+      paceSecPerKm,
+      energyKcal: kcal,
+    } = runs[i]!;
+    distanceM += metres;
+    if (paceSecPerKm !== null) {
+      pacedM += metres;
+      pacedSec += durationSec;
     }
-    if (run.energyKcal !== null) {
-      energyKcal += run.energyKcal;
+    if (kcal !== null) {
+      energyKcal += kcal;
       runsWithEnergy++;
     }
   }
@@ -33,10 +38,20 @@ export function totalsOf(runs: readonly CountedRun[]): Totals {
   };
 }
 
+function firstIndexFrom(runs: readonly CountedRun[], day: Day): number {
+  // Most ranges reach past one end of the history, which needs no search.
+  if (runs.length === 0 || day <= runs[0]!.day) {
+    return 0;
+  }
+  return day > runs[runs.length - 1]!.day
+    ? runs.length
+    : firstIndexWhere(runs, run => run.day >= day);
+}
+
 export const runsIn = (runs: readonly CountedRun[], range: DayRange) =>
   runs.slice(
-    firstIndexWhere(runs, run => run.day >= range.first),
-    firstIndexWhere(runs, run => run.day > range.last),
+    firstIndexFrom(runs, range.first),
+    firstIndexFrom(runs, range.last + 1),
   );
 
 export const totalsIn = (runs: readonly CountedRun[], range: DayRange) =>
@@ -55,9 +70,7 @@ export function groupByPeriod(
   const groups: PeriodRuns[] = [];
   for (let from = 0, to = 0; from < runs.length; from = to) {
     const range = periodOf(unit, runs[from]!.day);
-    do {
-      to++;
-    } while (to < runs.length && runs[to]!.day <= range.last);
+    to = Math.max(from + 1, firstIndexFrom(runs, range.last + 1));
     groups.push({range, runs: runs.slice(from, to)});
   }
   return groups;

@@ -50,12 +50,18 @@ export function zoneNamed(name: string): Zone {
     return span;
   }
 
+  let current: Span;
+  let spanStart = NaN;
   return {
     name,
     offsetAt(instant) {
-      const index = Math.floor(instant / SPAN_MS);
-      const span = spans.get(index) ?? measure(index);
-      return instant < span.changeAt ? span.before : span.after;
+      // Runs come in order, so the last span is nearly always the right one.
+      if (!(instant >= spanStart && instant < spanStart + SPAN_MS)) {
+        const index = Math.floor(instant / SPAN_MS);
+        current = spans.get(index) ?? measure(index);
+        spanStart = index * SPAN_MS;
+      }
+      return instant < current.changeAt ? current.before : current.after;
     },
   };
 }

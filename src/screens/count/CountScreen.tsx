@@ -4,11 +4,12 @@ import {Chips} from '../../components/Chips';
 import {RunRow} from '../../components/RunRow';
 import {Caption, Text} from '../../components/Text';
 import {useOpen} from '../../hooks/navigation';
-import {countSentence, whyDropped} from '../../i18n/phrases';
+import {countSentence} from '../../i18n/phrases';
 import {useTexts} from '../../i18n/texts';
 import type {CountedRun, History} from '../../models/history';
 import {explainCount, type Copy} from '../../stats/counting/explainCount';
 import {CardList} from '../shared/CardList';
+import {DroppedRow} from '../shared/DroppedRow';
 import {Page} from '../shared/Page';
 import {WithFigures} from '../shared/WithFigures';
 
@@ -29,15 +30,11 @@ function Explanation({history}: {history: History}) {
   const renderRow = useCallback(
     (item: Copy | CountedRun) =>
       'kept' in item ? (
-        <RunRow
-          run={item.workout}
-          note={whyDropped(texts, item.reason, item.kept)}
-          onOpen={open.run}
-        />
+        <DroppedRow {...item} onOpen={open.run} />
       ) : (
         <RunRow run={item} onOpen={open.run} />
       ),
-    [texts, open],
+    [open],
   );
   return (
     <CardList sections={sections} renderRow={renderRow} firstRows={5}>

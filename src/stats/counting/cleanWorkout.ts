@@ -8,37 +8,51 @@ import {runPace} from '../pace';
 const LARGEST_VALUE = 1e12;
 const NOTHING_DROPPED = Object.freeze([]);
 
-const positive = (value: number | null) =>
+export const positive = (value: number | null) =>
   value !== null && value > 0 && value < LARGEST_VALUE ? value : null;
 
-/** A copy of the workout with usable numbers, its window and its local day. */
+export const finite = (value: number | null) =>
+  Number.isFinite(value) ? value : null;
+
+/** The length of the time that a workout is taken to occupy, from its start. */
+export function windowMsOf(workout: Run): number {
+  const elapsedMs = workout.end - workout.start;
+  const activeSec = positive(workout.durationSec);
+  if (activeSec === null) {
+    // Never empty, so that a workout of no length still overlaps its copy.
+    return positive(elapsedMs) ?? 1;
+  }
+  const activeMs = activeSec * 1000;
+  return elapsedMs >= activeMs && elapsedMs <= 2 * activeMs
+    ? elapsedMs
+    : activeMs;
+}
+
+/** A workout with usable numbers and its local day, as it would count by itself. */
 export function cleanWorkout(workout: Run, zone: Zone): CountedRun {
-  const {start, tempC} = workout;
-  const elapsedMs = positive(workout.end - start) ?? 0;
-  const durationSec = positive(workout.durationSec) ?? elapsedMs / 1000;
-  const activeMs = durationSec * 1000;
+  const {start} = workout;
+  const elapsedMs = positive(workout.end - start);
+  const durationSec = positive(workout.durationSec) ?? (elapsedMs ?? 0) / 1000;
   const distanceM = positive(workout.distanceM) ?? 0;
   const wallStart = wallTimeOf(start, zone);
-  const endIsCredible = elapsedMs >= activeMs && elapsedMs <= 2 * activeMs;
-  // Field by field: a spread costs several times as much without a JIT.
+  // Field by field: a spread that adds fields costs several times as much without a JIT.
   return {
     id: workout.id,
     start,
-    end: start + (elapsedMs || activeMs),
+    end: start + (elapsedMs ?? durationSec * 1000),
     durationSec,
     distanceM,
     energyKcal: positive(workout.energyKcal),
     sourceName: workout.sourceName,
     sourceBundle: workout.sourceBundle,
     hasRoute: workout.hasRoute,
-    tempC: Number.isFinite(tempC) ? tempC : null,
+    tempC: finite(workout.tempC),
     humidityPct: positive(workout.humidityPct),
     elevGainM: positive(workout.elevGainM),
     avgHr: positive(workout.avgHr),
     indoor: workout.indoor,
     pauses: workout.pauses,
-    // Never empty, so that a workout of no length still overlaps its copy.
-    windowEnd: start + ((endIsCredible ? elapsedMs : activeMs) || 1),
+    windowEnd: start + windowMsOf(workout),
     wallStart,
     day: dayOfWall(wallStart),
     paceSecPerKm: runPace(durationSec, distanceM),

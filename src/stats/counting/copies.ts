@@ -1,91 +1,80 @@
-import type {CountedRun, DroppedWorkout} from '../../models/history';
-import {isTooSlow, millimetres, runPace} from '../pace';
-import {liesMostlyIn, sortByStart, startSlackMs} from './windows';
+import type {Run} from '../../models/health';
+import type {CountedRun} from '../../models/history';
+import type {Zone} from '../../models/time';
+import {keepBestCopy} from './bestCopy';
+import {windowMsOf} from './cleanWorkout';
+import {MOST_OF, sortByStart} from './windows';
 
-/** Whether `metres` is at least 90% of `wholeM`. */
-export const holdsMostOf = (metres: number, wholeM: number) =>
-  millimetres(metres) * 10 >= millimetres(wholeM) * 9;
-
-/** Positive when `b` is the better copy. `+flag` makes a boolean comparable. */
-const compareCopies = (a: CountedRun, b: CountedRun, longestM: number) =>
-  +b.hasRoute - +a.hasRoute ||
-  +holdsMostOf(b.distanceM, longestM) - +holdsMostOf(a.distanceM, longestM) ||
-  +(b.energyKcal !== null) - +(a.energyKcal !== null) ||
-  +(b.tempC !== null) - +(a.tempC !== null) ||
-  a.start - b.start ||
-  millimetres(a.distanceM) - millimetres(b.distanceM) ||
-  (a.energyKcal ?? 0) - (b.energyKcal ?? 0) ||
-  (a.id < b.id ? -1 : 1);
-
-function keepBestCopy(group: CountedRun[]): CountedRun {
-  let longestM = 0;
-  for (let i = 0; i < group.length; i++) {
-    longestM = Math.max(longestM, group[i]!.distanceM);
-  }
-  group.sort((a, b) => compareCopies(a, b, longestM));
-
-  const kept = group[0]!;
-  const dropped: DroppedWorkout[] = [];
-  let needsDistance = isTooSlow(kept);
-  for (let i = 1; i < group.length; i++) {
-    const copy = group[i]!;
-    if (needsDistance && !isTooSlow(copy)) {
-      kept.distanceM = copy.distanceM;
-      kept.paceSecPerKm = runPace(kept.durationSec, kept.distanceM);
-      needsDistance = false;
-    }
-    kept.energyKcal ??= copy.energyKcal;
-    kept.avgHr ??= copy.avgHr;
-    kept.tempC ??= copy.tempC;
-    kept.humidityPct ??= copy.humidityPct;
-    dropped.push({workout: copy, reason: 'copy'});
-  }
-  kept.dropped = dropped;
-  return kept;
+/** Whether two windows, the second starting `afterMs` later, overlap by more than 80% of both. */
+function areCopies(
+  firstMs: number,
+  secondMs: number,
+  afterMs: number,
+): boolean {
+  const sharedMs = firstMs - afterMs < secondMs ? firstMs - afterMs : secondMs;
+  return sharedMs > (firstMs > secondMs ? firstMs : secondMs) * MOST_OF;
 }
 
-/** Keeps one run of each chain of copies. Takes and gives runs sorted by start. */
-export function mergeCopies(workouts: readonly CountedRun[]): CountedRun[] {
-  const groupAt = new Array<CountedRun[] | null>(workouts.length).fill(null);
-  const leaderAt = new Int32Array(workouts.length).fill(-1);
-  const leaderOf = (index: number) => {
-    while (leaderAt[index]! >= 0) {
-      index = leaderAt[index]!;
-    }
-    return index;
-  };
-
-  for (let i = 0; i < workouts.length; i++) {
-    const run = workouts[i]!;
-    const latestStart = run.start + startSlackMs(run);
-    for (let j = i + 1; j < workouts.length; j++) {
-      const other = workouts[j]!;
-      if (other.start > latestStart) {
+/** Splits workouts, sorted by start, into the chains of copies among them. */
+function chainsIn(workouts: readonly Run[]): Run[][] {
+  const chainOf = new Map(workouts.map(workout => [workout, [workout]]));
+  workouts.forEach((workout, index) => {
+    const windowMs = windowMsOf(workout);
+    for (let next = index + 1; next < workouts.length; next++) {
+      const later = workouts[next]!;
+      const afterMs = later.start - workout.start;
+      if (windowMs - afterMs <= windowMs * MOST_OF) {
         break;
       }
-      if (liesMostlyIn(run, other) && liesMostlyIn(other, run)) {
-        const leader = leaderOf(i);
-        const joining = leaderOf(j);
-        if (leader !== joining) {
-          leaderAt[joining] = leader;
+      const [chain, other] = [chainOf.get(workout)!, chainOf.get(later)!];
+      if (chain !== other && areCopies(windowMs, windowMsOf(later), afterMs)) {
+        for (const joining of other) {
+          chain.push(joining);
+          chainOf.set(joining, chain);
         }
       }
     }
-  }
+  });
+  return [...new Set(chainOf.values())];
+}
 
-  for (let i = 0; i < workouts.length; i++) {
-    if (leaderAt[i]! >= 0) {
-      const leader = leaderOf(i);
-      (groupAt[leader] ??= [workouts[leader]!]).push(workouts[i]!);
-    }
-  }
-
+/**
+ * Keeps one run of each chain of copies. Both lists are sorted by start.
+ * It goes batch by batch: a batch ends where no later workout can be a copy of one in it.
+ */
+export function mergeCopies(
+  workouts: readonly Run[],
+  zone: Zone,
+): CountedRun[] {
   const runs: CountedRun[] = [];
-  for (let i = 0; i < workouts.length; i++) {
-    if (leaderAt[i]! < 0) {
-      const group = groupAt[i];
-      runs.push(group ? keepBestCopy(group) : workouts[i]!);
+  let from = 0;
+  let batchEnd = -Infinity;
+  // Nearly always each workout of a batch is a copy of the one before, and no search is needed.
+  let isOneChain = true;
+  let startBefore = 0;
+  let windowBeforeMs = 0;
+  for (let i = 0, count = workouts.length; i <= count; i++) {
+    const workout = workouts[i];
+    const start = workout ? workout.start : Infinity;
+    const windowMs = workout ? windowMsOf(workout) : 0;
+    if (start <= batchEnd) {
+      isOneChain &&= areCopies(windowBeforeMs, windowMs, start - startBefore);
+    } else if (i > 0) {
+      const batch = workouts.slice(from, i);
+      if (isOneChain) {
+        runs.push(keepBestCopy(batch, zone));
+      } else {
+        sortByStart(
+          chainsIn(batch).map(chain => keepBestCopy(chain, zone)),
+        ).forEach(run => runs.push(run));
+      }
+      from = i;
+      isOneChain = true;
     }
+    const lastCopyStart = start + windowMs - windowMs * MOST_OF;
+    batchEnd = lastCopyStart > batchEnd ? lastCopyStart : batchEnd;
+    startBefore = start;
+    windowBeforeMs = windowMs;
   }
-  return sortByStart(runs);
+  return runs;
 }

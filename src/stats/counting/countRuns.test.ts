@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {BERLIN, MINUTE, aRun, at} from '../../../testing/builders';
 import {AFTER_HISTORY, messyWorkouts} from '../../../testing/histories';
 import {totalsOf} from '../totals';
+import {cleanWorkout} from './cleanWorkout';
 import {countRuns, findRun} from './countRuns';
 import {explainCount} from './explainCount';
 import {copyIdsOf, idsOf} from './leftOut';
@@ -156,6 +157,42 @@ test('every workout is a run, a left-out run or a listed copy', () => {
         ...explainCount(history).copies.map(copy => copy.workout),
       ].map(run => run.id);
       expect(ids.sort()).toEqual(workouts.map(run => run.id).sort());
+    }),
+    {numRuns: 300},
+  );
+});
+
+test('the groups of copies are those that comparing every pair gives', () => {
+  const areCopies = (a, b) => {
+    const shared =
+      Math.min(a.windowEnd, b.windowEnd) - Math.max(a.start, b.start);
+    return [a, b].every(run => shared * 5 > (run.windowEnd - run.start) * 4);
+  };
+  const sorted = groups => groups.map(ids => [...ids].sort()).sort();
+  fc.assert(
+    fc.property(messyWorkouts, workouts => {
+      let chains = [];
+      for (const run of workouts.map(workout =>
+        cleanWorkout(workout, BERLIN),
+      )) {
+        const joined = chains.filter(chain =>
+          chain.some(other => areCopies(run, other)),
+        );
+        chains = [
+          ...chains.filter(chain => !joined.includes(chain)),
+          [run, ...joined.flat()],
+        ];
+      }
+      // Leaving out each workout by itself shows the groups before any is dropped for another.
+      const {leftOut} = countRuns(
+        workouts,
+        AFTER_HISTORY,
+        BERLIN,
+        workouts.map(({id}) => [id]),
+      );
+      expect(sorted(leftOut.map(idsOf))).toEqual(
+        sorted(chains.map(chain => chain.map(({id}) => id))),
+      );
     }),
     {numRuns: 300},
   );

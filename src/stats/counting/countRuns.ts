@@ -1,11 +1,10 @@
 import type {Instant, Run} from '../../models/health';
 import type {CountedRun, History, LeftOutChoice} from '../../models/history';
 import type {Zone} from '../../models/time';
-import {cleanWorkout} from './cleanWorkout';
 import {mergeCopies} from './copies';
 import {takeLeftOut} from './leftOut';
 import {resolveNested} from './nested';
-import {overlappingIndexes, sortByStart} from './windows';
+import {sortByStart} from './windows';
 
 // A start before 1900 is damage, and has no place on the calendar.
 const EARLIEST_START = Date.UTC(1900, 0, 1);
@@ -17,20 +16,28 @@ export function countRuns(
   zone: Zone,
   choices: readonly LeftOutChoice[] = [],
 ): History {
-  const started: CountedRun[] = [];
-  for (let i = 0; i < workouts.length; i++) {
+  const started: Run[] = [];
+  let inOrder = true;
+  for (
+    let i = 0, count = workouts.length, latest = EARLIEST_START;
+    i < count;
+    i++
+  ) {
     const workout = workouts[i]!;
-    if (workout.start <= now && workout.start >= EARLIEST_START) {
-      started.push(cleanWorkout(workout, zone));
+    const {start} = workout;
+    if (start <= now && start >= EARLIEST_START) {
+      started.push(workout);
+      inOrder &&= start >= latest;
+      latest = start;
     }
   }
-  const merged = mergeCopies(sortByStart(started));
+  const merged = mergeCopies(inOrder ? started : sortByStart(started), zone);
   const {remaining, leftOut} = takeLeftOut(merged, choices);
-  const runs = resolveNested(remaining);
-  for (const index of overlappingIndexes(runs)) {
-    runs[index]!.overlaps = true;
-  }
-  return {workoutCount: started.length, runs, leftOut};
+  return {
+    workoutCount: started.length,
+    runs: resolveNested(remaining),
+    leftOut,
+  };
 }
 
 /** The run that an id opens: its own, or the one its workout was dropped for. */

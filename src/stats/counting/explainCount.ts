@@ -1,3 +1,4 @@
+import type {Run} from '../../models/health';
 import type {CountedRun, DroppedWorkout, History} from '../../models/history';
 
 export interface Copy extends DroppedWorkout {
@@ -13,7 +14,7 @@ export interface CountExplanation {
 
 /** Every workout is a counted run, a left-out run or one of these copies. Oldest first. */
 export function explainCount({runs, leftOut}: History): CountExplanation {
-  const copies = new Map<CountedRun, Copy>();
+  const copies = new Map<Run, Copy>();
   for (const kept of [...runs, ...leftOut]) {
     for (const {workout, reason} of kept.dropped) {
       if (!copies.has(workout)) {

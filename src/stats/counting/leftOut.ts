@@ -1,4 +1,8 @@
-import type {CountedRun, LeftOutChoice} from '../../models/history';
+import type {
+  CountedRun,
+  DroppedWorkout,
+  LeftOutChoice,
+} from '../../models/history';
 import {dropInFavourOf} from './nested';
 import {sortByStart} from './windows';
 
@@ -24,8 +28,7 @@ export function takeLeftOut(
     return {remaining: runs, leftOut: []};
   }
   const chosenIds = new Set(choices.flat());
-  const isChosen = ({workout}: {workout: CountedRun}) =>
-    chosenIds.has(workout.id);
+  const isChosen = ({workout}: DroppedWorkout) => chosenIds.has(workout.id);
   const runById = new Map<string, CountedRun>();
   const remaining = runs.filter(run => {
     const chosen = chosenIds.has(run.id) || run.dropped.some(isChosen);

@@ -1,3 +1,4 @@
+import type {Run} from '../../models/health';
 import type {
   CountedRun,
   DropReason,
@@ -5,11 +6,12 @@ import type {
 } from '../../models/history';
 import {isTooSlow} from '../pace';
 import {totalsOf} from '../totals';
-import {holdsMostOf} from './copies';
+import {holdsMostOf} from './bestCopy';
 import {
   liesMostlyIn,
+  MOST_OF,
   overlappingIndexes,
-  startSlackMs,
+  sortByStart,
   windowMs,
 } from './windows';
 
@@ -19,7 +21,7 @@ export function dropInFavourOf(
   losers: readonly CountedRun[],
   reason: DropReason,
 ) {
-  const dropped = new Map<CountedRun, DroppedWorkout>();
+  const dropped = new Map<Run, DroppedWorkout>();
   winner.dropped.forEach(entry => dropped.set(entry.workout, entry));
   for (const loser of losers) {
     dropped.set(loser, {workout: loser, reason});
@@ -41,7 +43,7 @@ function reasonToDrop(run: CountedRun, parts: CountedRun[]): DropReason | null {
     : null;
 }
 
-/** Settles recordings that lie inside one another. Takes and gives runs sorted by start. */
+/** Settles runs that lie inside one another, and marks those that still overlap. Both lists are sorted by start. */
 export function resolveNested(runs: CountedRun[]): CountedRun[] {
   const contested = overlappingIndexes(runs).sort(
     (a, b) => windowMs(runs[a]!) - windowMs(runs[b]!) || a - b,
@@ -54,7 +56,8 @@ export function resolveNested(runs: CountedRun[]): CountedRun[] {
 
   for (const index of contested) {
     const run = runs[index]!;
-    const earliestStart = run.start - startSlackMs(run);
+    // A part is no longer than the run, so it cannot start much before it.
+    const earliestStart = run.start - windowMs(run) * (1 - MOST_OF);
     let at = index;
     while (at > 0 && runs[at - 1]!.start >= earliestStart) {
       at--;
@@ -80,6 +83,10 @@ export function resolveNested(runs: CountedRun[]): CountedRun[] {
         dropInFavourOf(run, parts, 'part');
       }
     }
+  }
+  const survivors = sortByStart([...kept]);
+  for (const index of overlappingIndexes(survivors)) {
+    survivors[index]!.overlaps = true;
   }
   return runs.filter(run => !gone.has(run));
 }

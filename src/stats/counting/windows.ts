@@ -1,25 +1,28 @@
 import type {CountedRun} from '../../models/history';
 
+/** The share of a window that an overlap must exceed. */
+export const MOST_OF = 0.8;
+
 export const windowMs = (run: CountedRun) => run.windowEnd - run.start;
 
 /** Whether more than 80% of `run`'s window lies inside `other`'s. */
 export function liesMostlyIn(run: CountedRun, other: CountedRun): boolean {
   const from = run.start > other.start ? run.start : other.start;
   const to = run.windowEnd < other.windowEnd ? run.windowEnd : other.windowEnd;
-  return (to - from) * 5 > (run.windowEnd - run.start) * 4;
+  return to - from > windowMs(run) * MOST_OF;
 }
-
-/** How far apart two starts can be while one of the runs lies mostly in the other. */
-export const startSlackMs = (run: CountedRun) => windowMs(run) / 5;
 
 /** The positions, in runs sorted by start, of those that share time with another. */
 export function overlappingIndexes(runs: readonly CountedRun[]): number[] {
   const indexes: number[] = [];
   let latestEnd = -Infinity;
-  for (let i = 0; i < runs.length; i++) {
+  for (let i = 0, count = runs.length; i < count; i++) {
     const {start, windowEnd} = runs[i]!;
-    const nextStart = i + 1 < runs.length ? runs[i + 1]!.start : Infinity;
-    if (start < latestEnd || nextStart < windowEnd) {
+    if (start < latestEnd) {
+      // Unless listed already, the run before is the one that is still going.
+      if (indexes[indexes.length - 1] !== i - 1) {
+        indexes.push(i - 1);
+      }
       indexes.push(i);
     }
     if (windowEnd > latestEnd) {
@@ -29,12 +32,5 @@ export function overlappingIndexes(runs: readonly CountedRun[]): number[] {
   return indexes;
 }
 
-/** Sorts in place; ties go to the lower id, so the input's order never matters. */
-export function sortByStart(runs: CountedRun[]): CountedRun[] {
-  for (let i = 1; i < runs.length; i++) {
-    if (runs[i - 1]!.start >= runs[i]!.start) {
-      return runs.sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
-    }
-  }
-  return runs;
-}
+export const sortByStart = <T extends {start: number}>(items: T[]) =>
+  items.sort((a, b) => a.start - b.start);

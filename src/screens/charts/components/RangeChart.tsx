@@ -16,7 +16,7 @@ import type {DayRange} from '../../../models/time';
 import {daysIn} from '../../../stats/calendar';
 import {
   barUnitOf,
-  historyLimits,
+  zoomLimits,
   stepRange,
   zoomRange,
 } from '../../../stats/timeView';
@@ -46,11 +46,16 @@ export function RangeChart({figures: {history, now}, range, onRange}: Props) {
     );
   }, [runs, range, metric, onRange, texts, palette]);
 
-  const limits = historyLimits(runs, now.today);
-  const zoomed = (factor: number) =>
-    zoomRange(range, factor, Math.min(range.last, now.today), limits);
-  const closer = zoomed(BUTTON_ZOOM);
-  const wider = zoomed(1 / BUTTON_ZOOM);
+  const zoom = (from: DayRange, factor: number, focus = from.last) =>
+    zoomRange(
+      from,
+      factor,
+      Math.min(focus, now.today),
+      zoomLimits(runs, now.today, from),
+    );
+
+  const closer = zoom(range, BUTTON_ZOOM);
+  const wider = zoom(range, 1 / BUTTON_ZOOM);
   const pinch = useRef({range, focus: range.last});
 
   return (
@@ -98,15 +103,10 @@ export function RangeChart({figures: {history, now}, range, onRange}: Props) {
         model={model}
         zoom={{
           onStart: focus => {
-            pinch.current = {range, focus: Math.min(focus, now.today)};
+            pinch.current = {range, focus};
           },
           onChange: scale => {
-            const next = zoomRange(
-              pinch.current.range,
-              scale,
-              pinch.current.focus,
-              limits,
-            );
+            const next = zoom(pinch.current.range, scale, pinch.current.focus);
             if (daysIn(next) !== daysIn(range)) {
               onRange(next);
             }

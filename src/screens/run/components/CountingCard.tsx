@@ -1,11 +1,10 @@
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {RunRow} from '../../../components/RunRow';
 import {Caption} from '../../../components/Text';
 import {useLeavingOut} from '../../../hooks/saved';
-import {whyDropped} from '../../../i18n/phrases';
 import {useTexts} from '../../../i18n/texts';
 import type {CountedRun} from '../../../models/history';
+import {DroppedRow} from '../../shared/DroppedRow';
 
 export function CountingCard({
   run,
@@ -14,18 +13,18 @@ export function CountingCard({
   run: CountedRun;
   isLeftOut: boolean;
 }) {
-  const texts = useTexts();
-  const {t} = texts;
+  const {t} = useTexts();
   const {leaveOut, takeBack} = useLeavingOut();
   return (
     <>
       {run.dropped.length > 0 ? (
         <Card title={t('count.alsoRecorded')}>
           {run.dropped.map(({workout, reason}) => (
-            <RunRow
+            <DroppedRow
               key={workout.id}
-              run={workout}
-              note={whyDropped(texts, reason, run)}
+              workout={workout}
+              reason={reason}
+              kept={run}
             />
           ))}
         </Card>
