@@ -7,6 +7,7 @@ import {
 import {Provider as StoreProvider} from 'react-redux';
 import {Toasts} from './components/Toasts';
 import {RuntimeContext} from './hooks/runtime';
+import {LatestData} from './hooks/ScreenData';
 import {Routes} from './navigation/Routes';
 import type {Runtime} from './sync/runtime';
 import {PaletteVariables} from './themes/PaletteVariables';
@@ -19,7 +20,9 @@ export function App({runtime}: {runtime: Runtime}) {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <PaletteVariables>
-                <Routes />
+                <LatestData>
+                  <Routes />
+                </LatestData>
                 <Toasts />
               </PaletteVariables>
             </SafeAreaProvider>

@@ -12,6 +12,8 @@ delete Intl.Locale;
 delete Intl.NumberFormat.prototype.formatToParts;
 delete Intl.DateTimeFormat.prototype.formatRange;
 
+global.requestIdleCallback = callback => setTimeout(callback, 1);
+
 jest.mock('react-native-localize', () => ({
   findBestLanguageTag: jest.fn(() => ({languageTag: 'en'})),
   uses24HourClock: () => true,

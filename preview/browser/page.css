@@ -20,3 +20,10 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* As on a phone, a screen behind another keeps its layout. */
+#root [style*='display: none']:has(main) {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+}

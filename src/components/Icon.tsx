@@ -10,13 +10,11 @@ interface Props {
   size?: number;
 }
 
+const FIXED = {flexShrink: 0};
+
 /** Decoration only: the text beside it carries the meaning. */
 export function Icon({glyph: Shape, tone = 'accent', size = 20}: Props) {
-  return (
-    <View aria-hidden>
-      <Shape color={usePalette().roles[tone]} size={size} />
-    </View>
-  );
+  return <Shape color={usePalette().roles[tone]} size={size} style={FIXED} />;
 }
 
 export function IconBadge({glyph, tone}: Omit<Props, 'size'>) {

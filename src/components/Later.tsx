@@ -1,6 +1,6 @@
 import {useDeferredValue, type ReactNode} from 'react';
 
-/** For what starts below the fold: it renders after the first paint, and never holds one up. */
+/** For what starts below the fold: it first renders after the first paint, and never holds that up. */
 export function Later({children}: {children: ReactNode}) {
-  return useDeferredValue(children, null);
+  return useDeferredValue(true, false) ? children : null;
 }

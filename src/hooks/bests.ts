@@ -1,14 +1,27 @@
-import {useEffect} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {startTransition, useEffect, useState} from 'react';
 import type {CountedRun} from '../models/history';
-import {useCell, useRuntime} from './runtime';
+import {useRuntime} from './runtime';
 
-/** The scan starts with the first screen that shows its results; Overview shows none. */
+/** The scan starts when a screen that shows its results comes to the front; Overview shows none. */
 export function useBests(runs: readonly CountedRun[]) {
   const {routeScan} = useRuntime();
+  const isInFront = useIsFocused();
+  const [scan, setScan] = useState(routeScan.state.get);
+
   useEffect(() => {
-    // After the screen has been painted.
-    const start = setTimeout(routeScan.follow, 0, runs);
-    return () => clearTimeout(start);
-  }, [routeScan, runs]);
-  return useCell(routeScan.state);
+    // As a transition, so that progress never interrupts other rendering.
+    const show = () => startTransition(() => setScan(routeScan.state.get()));
+    show();
+    return routeScan.state.subscribe(show);
+  }, [routeScan]);
+
+  useEffect(() => {
+    // A screen behind keeps a scan that has begun up to date, but begins none.
+    if (isInFront || routeScan.hasBegun()) {
+      routeScan.follow(runs);
+    }
+  }, [routeScan, runs, isInFront]);
+
+  return scan;
 }

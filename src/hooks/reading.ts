@@ -1,5 +1,5 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useState} from 'react';
 import type {Figures} from '../sync/figures';
 import {readingQuery} from '../sync/reading';
 import {useCalendar, useRuntime} from './runtime';
@@ -13,8 +13,12 @@ const SLOW_AFTER_MS = 3000;
 const useReadingQuery = () =>
   useQuery({...readingQuery(useRuntime().services), enabled: false});
 
+export const FiguresContext = createContext<Figures | undefined>(undefined);
+
 /** The last good result. Undefined until there is one. */
-export function useFigures(): Figures | undefined {
+export const useFigures = () => useContext(FiguresContext);
+
+export function useLatestFigures(): Figures | undefined {
   const {figuresOf} = useRuntime();
   const reading = useReadingQuery().data;
   const calendar = useCalendar();

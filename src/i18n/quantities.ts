@@ -67,8 +67,13 @@ export function quantityFormats(
       .join(' ');
   }
 
+  // Looked up once, as a list formats hundreds of figures.
+  const patterns = t(aloud ? 'units.spoken' : 'units', {
+    returnObjects: true,
+    skipInterpolation: true,
+  });
   const withUnit = (unit: Unit, value: string) =>
-    t(aloud ? `units.spoken.${unit}` : `units.${unit}`, {value});
+    patterns[unit].replace('{{value}}', value);
   const kmNumber = (metres: number, decimals = 2) =>
     number(cutToKm(metres, decimals), decimals);
   const km = (metres: number, decimals = 2) =>

@@ -1,4 +1,5 @@
 import {createInstance, type TFunction} from 'i18next';
+import {createContext, useContext} from 'react';
 import {initReactI18next, useTranslation} from 'react-i18next';
 import {findBestLanguageTag} from 'react-native-localize';
 import type {Language, LanguageChoice} from '../models/stored';
@@ -46,10 +47,15 @@ const TEXTS = {en: textsIn('en'), de: textsIn('de')};
 
 export const currentTexts = () => TEXTS[i18n.language as Language];
 
-export function useTexts(): Texts {
+export function useLatestTexts(): Texts {
   useTranslation();
   return currentTexts();
 }
+
+/** Each screen is given its texts, so that hidden ones need not change language at once. */
+export const TextsContext = createContext<Texts | null>(null);
+
+export const useTexts = () => useContext(TextsContext) ?? currentTexts();
 
 export function applyLanguage(choice: LanguageChoice) {
   const language =

@@ -4,6 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
+import {memo} from 'react';
 import {Platform, Pressable, View, type ViewProps} from 'react-native';
 import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
 import {Icon, type Glyph} from '../components/Icon';
@@ -11,6 +12,7 @@ import {Text} from '../components/Text';
 import {useTexts} from '../i18n/texts';
 import type {TabName} from '../models/navigation';
 import {TAB_BAR} from '../themes/layout';
+import {usePreloadedTabs} from './usePreloadedTabs';
 
 const GLYPHS: Record<TabName, Glyph> = {
   Overview: House,
@@ -28,15 +30,28 @@ const ROLES: Record<
   : {tab: {role: 'tab'}, bar: {role: 'tablist'}};
 const ACTIVE_SCALE = 1.08;
 
-function Tab({
-  name,
-  isActive,
-  onPress,
-}: {
+interface TabProps {
   name: TabName;
+  routeKey: string;
   isActive: boolean;
-  onPress: () => void;
-}) {
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const Tab = memo(function TabView({
+  name,
+  routeKey,
+  isActive,
+  navigation,
+}: TabProps) {
+  function onPress() {
+    // The event lets the active tab scroll to its top.
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
   const label = useTexts().t(`common.tabs.${name}`);
   const tone = isActive ? 'accent' : 'muted';
   // Reanimated skips the spring by itself when the system asks for reduced motion.
@@ -63,10 +78,11 @@ function Tab({
       </Animated.View>
     </Pressable>
   );
-}
+});
 
 export function PillTabBar({state, navigation, insets}: BottomTabBarProps) {
   const {height, margin} = TAB_BAR;
+  usePreloadedTabs(navigation);
   return (
     <View
       role="navigation"
@@ -84,15 +100,8 @@ export function PillTabBar({state, navigation, insets}: BottomTabBarProps) {
             key={key}
             name={name as TabName}
             isActive={index === state.index}
-            onPress={() => {
-              // The event lets the active tab scroll to its top.
-              navigation.emit({
-                type: 'tabPress',
-                target: key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(name);
-            }}
+            routeKey={key}
+            navigation={navigation}
           />
         ))}
       </View>

@@ -5,6 +5,7 @@ import {Boundary} from '../components/Boundary';
 import {Button} from '../components/Button';
 import {Message} from '../components/Notice';
 import {useStack} from '../hooks/navigation';
+import {ScreenData} from '../hooks/ScreenData';
 import {useTexts} from '../i18n/texts';
 
 function Crashed({retry}: {retry: () => void}) {
@@ -33,5 +34,7 @@ const fallback = (retry: () => void) => <Crashed retry={retry} />;
 
 /** A navigator's `screenLayout`: each screen fails alone. */
 export const guarded = ({children}: {children: ReactElement}) => (
-  <Boundary fallback={fallback}>{children}</Boundary>
+  <Boundary fallback={fallback}>
+    <ScreenData>{children}</ScreenData>
+  </Boundary>
 );

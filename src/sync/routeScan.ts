@@ -9,6 +9,7 @@ import {
 } from '../stats/bests';
 import {DAY_MS} from '../stats/calendar';
 import {createCell} from './cell';
+import {createPacer} from './pacer';
 import {patiently} from './reading';
 
 export interface ScanState {
@@ -24,13 +25,9 @@ const TRIES = 3;
 const RETRY_AFTER_MS = 400;
 // So many failures in a row mean a locked store, not one bad route.
 const MOST_FAILURES_IN_A_ROW = 6;
-const WORK_SLICE_MS = 8;
 const REPORT_EVERY_MS = 400;
 // A route is saved after its workout, and can be replaced soon after.
 const SETTLES_AFTER_MS = 2 * DAY_MS;
-
-const pause = (ms: number) =>
-  new Promise<void>(resolve => setTimeout(resolve, ms));
 
 /** Changes whenever something that the run's efforts depend on does. */
 const keyOf = (run: CountedRun) => `${run.id} ${run.hasRoute} ${run.distanceM}`;
@@ -55,12 +52,16 @@ export function createRouteScan(health: HealthSource) {
         if (tries === TRIES) {
           return null;
         }
-        await pause(RETRY_AFTER_MS * tries);
+        await new Promise<void>(resolve =>
+          setTimeout(resolve, RETRY_AFTER_MS * tries),
+        );
       }
     }
   }
 
   async function scan(runs: readonly CountedRun[]) {
+    const takeTurn = createPacer();
+    await takeTurn();
     const order = scanOrder(runs);
     let found: Effort[] = [];
     const queue = order.filter(run => {
@@ -72,8 +73,6 @@ export function createRouteScan(health: HealthSource) {
     let next = 0;
     let failuresInARow = 0;
     let reportedAt = 0;
-    let rest = pause(0);
-    let restedAt = 0;
 
     function report(status: ScanState['status']) {
       if (wanted === runs) {
@@ -91,10 +90,11 @@ export function createRouteScan(health: HealthSource) {
         failuresInARow < MOST_FAILURES_IN_A_ROW
       ) {
         const run = queue[next++]!;
-        await rest;
+        await takeTurn();
         const points = await routeOf(run);
         failuresInARow = points ? 0 : failuresInARow + 1;
         if (points) {
+          await takeTurn();
           const efforts = effortsOf(run, points);
           found.push(...efforts);
           done++;
@@ -115,12 +115,6 @@ export function createRouteScan(health: HealthSource) {
         if (Date.now() - reportedAt > REPORT_EVERY_MS) {
           report('scanning');
         }
-        if (Date.now() - restedAt > WORK_SLICE_MS) {
-          restedAt = Infinity;
-          rest = pause(0).then(() => {
-            restedAt = Date.now();
-          });
-        }
       }
     }
 
@@ -138,6 +132,7 @@ export function createRouteScan(health: HealthSource) {
         void scan(runs);
       }
     },
+    hasBegun: () => wanted !== null,
     stop() {
       wanted = null;
     },

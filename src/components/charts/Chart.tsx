@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {sentence} from '../../i18n/phrases';
@@ -36,7 +36,11 @@ const LABEL_SIZE = 11;
 const MOST_LABEL_SCALE = 1.4;
 
 /** Fills the width of a card. */
-export function Chart({model, height = 170, zoom}: Props) {
+export const Chart = memo(function ChartView({
+  model,
+  height = 170,
+  zoom,
+}: Props) {
   const {t} = useTexts();
   const palette = usePalette();
   const {fontScale} = useWindowDimensions();
@@ -110,4 +114,4 @@ export function Chart({model, height = 170, zoom}: Props) {
       />
     </View>
   );
-}
+});

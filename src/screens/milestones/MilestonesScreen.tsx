@@ -38,7 +38,7 @@ function Timeline({figures: {milestones, periods}}: {figures: Figures}) {
     [open],
   );
   return (
-    <CardList sections={sections} renderRow={renderRow} firstRows={2}>
+    <CardList sections={sections} renderRow={renderRow} firstRows={1}>
       <Card>
         <Row
           leading={<IconBadge glyph={MILESTONE_GLYPHS.weekStreak} />}

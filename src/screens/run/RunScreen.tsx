@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
-import {useMemo} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {RoundButton} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Later} from '../../components/Later';
@@ -9,6 +9,7 @@ import {Message} from '../../components/Notice';
 import {useStack, type ScreenProps} from '../../hooks/navigation';
 import {useFigures} from '../../hooks/reading';
 import {useTexts} from '../../i18n/texts';
+import type {CountedRun} from '../../models/history';
 import {findRun} from '../../stats/counting/countRuns';
 import {Cards} from '../shared/Cards';
 import {Page} from '../shared/Page';
@@ -19,12 +20,24 @@ import {HeartCards} from './components/HeartCards';
 import {RouteCards} from './components/RouteCards';
 import {SummaryCard} from './components/SummaryCard';
 
+const Recording = memo(function RecordingCards({run}: {run: CountedRun}) {
+  return (
+    <>
+      <RouteCards run={run} />
+      <HeartCards run={run} />
+      <DetailsCard run={run} />
+    </>
+  );
+});
+
 export function RunScreen({route: {params}}: ScreenProps<'Run'>) {
   const {t} = useTexts();
   const stack = useStack();
   // This screen is opened from figures, and the last ones are never dropped.
   const {history, milestones} = useFigures()!;
   const run = useMemo(() => findRun(history, params.runId), [history, params]);
+  // Each new count gives the run anew, and redrawing its route must not hold up a tap.
+  const recorded = useDeferredValue(run);
   if (!run) {
     return (
       <Page title={t('run.title')}>
@@ -61,9 +74,7 @@ export function RunScreen({route: {params}}: ScreenProps<'Run'>) {
               ))}
             </Card>
           ) : null}
-          <RouteCards run={run} />
-          <HeartCards run={run} />
-          <DetailsCard run={run} />
+          <Recording run={recorded ?? run} />
           <CountingCard run={run} isLeftOut={isLeftOut} />
         </Later>
       </Cards>
