@@ -67,14 +67,14 @@ function phoneOn(page, devtools) {
 
 /** Every test also fails on an error in the page. */
 export const test = base.extend({
-  async phone({page}, use) {
+  async phone({page}, provide) {
     const errors = [];
     page.on('pageerror', error => errors.push(error.message));
     page.on(
       'console',
       message => message.type() === 'error' && errors.push(message.text()),
     );
-    await use(phoneOn(page, await addSafeAreas(page)));
+    await provide(phoneOn(page, await addSafeAreas(page)));
     expect(errors).toEqual([]);
   },
 });

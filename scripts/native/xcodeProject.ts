@@ -34,7 +34,7 @@ export function objectOf(id: string | undefined): ProjectObject {
   return found;
 }
 
-export const project = objectOf(projectFile.rootObject);
+const project = objectOf(projectFile.rootObject);
 export const targets = Object.values(objects).filter(
   object => object.isa === 'PBXNativeTarget',
 );

@@ -2,8 +2,6 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Caption, Text} from './Text';
 
-export const INSET = 'grow rounded-xl bg-page px-2.5 py-2';
-
 interface Props {
   /** A formatted figure; what follows its no-break space is the unit. */
   children: string;
@@ -32,7 +30,7 @@ export function Stat({
   children,
 }: PropsWithChildren<{label: string; value: string}>) {
   return (
-    <View className={INSET}>
+    <View className="grow rounded-xl bg-page px-2.5 py-2">
       <Caption>{label}</Caption>
       <Figure size="heading">{value}</Figure>
       {children}

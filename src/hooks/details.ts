@@ -11,11 +11,7 @@ import {useAccess} from './reading';
 import {useRuntime} from './runtime';
 import {useAppState} from './saved';
 
-/** `value` is the last good result, and undefined until there is one. */
-export interface Detail<T> {
-  value: T | undefined;
-  failed: boolean;
-}
+// Each hook's `value` is the last good result, and undefined until there is one.
 
 // Routes are large, so they are dropped soon after their screen closes.
 const KEPT_MS = 10_000;

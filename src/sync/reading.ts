@@ -8,8 +8,8 @@ import {queryKeys} from './queryKeys';
 const PATIENCE_MS = 30_000;
 
 /** A health read that fails, rather than hangs, when the store gives no answer. */
-export const patiently = <T>(read: Promise<T>) =>
-  withTimeout(read, PATIENCE_MS);
+export const patiently = <T>(answer: Promise<T>) =>
+  withTimeout(answer, PATIENCE_MS);
 
 export interface Reading {
   /** `workoutsHidden`: something is readable, but no workout of any kind. */

@@ -42,7 +42,6 @@ export type DistanceGoalFields = Record<
   string
 >;
 export type RaceGoalFields = Record<(typeof RACE_FIELDS)[number], string>;
-export type MaxHeartRateFields = Record<'maxHr', string>;
 
 interface Field {
   /** Trimmed. */

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Chart} from '../../../components/charts/Chart';
@@ -12,7 +12,7 @@ import {useTexts} from '../../../i18n/texts';
 import type {PaceFilter} from '../../../models/navigation';
 import {filteredBands, hasIndoorAndOutdoor} from '../../../stats/paceRanges';
 import {usePalette} from '../../../themes/palette';
-import {BandRow} from './BandRow';
+import {BandTable} from './BandTable';
 import {paceScatter} from './paceScatter';
 
 const RANGES = ['all', 'year', 'last365'] as const;
@@ -35,6 +35,10 @@ export function PaceCard({figures: {history, now}}: {figures: Figures}) {
   const plot = useMemo(
     () => paceScatter(bands, open.run, texts, palette),
     [bands, open, texts, palette],
+  );
+  // The table starts below the fold, so it follows a chip a moment after the plot.
+  const table = useDeferredValue(
+    useMemo(() => ({bands, filter: {range, place}}), [bands, range, place]),
   );
 
   return (
@@ -66,14 +70,7 @@ export function PaceCard({figures: {history, now}}: {figures: Figures}) {
         <Caption>{t('pace.none')}</Caption>
       )}
       <Later>
-        <View className="gap-2">
-          {bands.map(band => (
-            <BandRow key={band.fromM} band={band} filter={{range, place}} />
-          ))}
-        </View>
-        {bands.some(band => band.change !== null) ? (
-          <Caption>{t('pace.changeNote')}</Caption>
-        ) : null}
+        <BandTable {...table} />
       </Later>
     </Card>
   );

@@ -41,19 +41,12 @@ export function PeriodPoster({
     <Poster
       fileName={`runs-${isoOfDay(range.first)}.png`}
       title={format.period(range)}
-      distance={format.km(totals.distanceM)}
+      of={totals}
       footnote={energyNote(texts, totals)}
-      stats={[
-        {label: t('common.metrics.runs'), value: format.number(totals.runs)},
-        {
-          label: t('common.metrics.pace'),
-          value: format.pace(totals.paceSecPerKm),
-        },
-        {
-          label: t('common.metrics.energy'),
-          value: format.kcal(totals.energyKcal),
-        },
-      ]}>
+      lead={{
+        label: t('common.metrics.runs'),
+        value: format.number(totals.runs),
+      }}>
       <PlotShapes drawing={chart} frame={frame} palette={palette} />
       {chart.stops
         .filter(({y}) => y > 0)

@@ -9,6 +9,7 @@ import {Caption} from '../../../components/Text';
 import {useImageSharing} from '../../../hooks/media';
 import {sentence} from '../../../i18n/phrases';
 import {useTexts} from '../../../i18n/texts';
+import type {Totals} from '../../../models/history';
 import {useCardWidth} from '../../../themes/layout';
 import {usePalette} from '../../../themes/palette';
 import typography from '../../../themes/typography.json';
@@ -25,8 +26,9 @@ export const MEDIUM = {fontFamily: typography.fonts.medium, fontWeight: '500'};
 interface Props {
   fileName: string;
   title: string;
-  distance: string;
-  stats: {label: string; value: string}[];
+  /** The first of three figures; pace and calories follow it. */
+  lead: {label: string; value: string};
+  of: Pick<Totals, 'distanceM' | 'paceSecPerKm' | 'energyKcal'>;
   /** In small print on the image. */
   footnote?: string | null;
   /** Below the image, for the user only. */
@@ -39,14 +41,20 @@ interface Props {
 export function Poster({
   fileName,
   title,
-  distance,
-  stats,
+  lead,
+  of,
   footnote,
   note,
   behind,
   children,
 }: PropsWithChildren<Props>) {
-  const {t} = useTexts();
+  const {t, format} = useTexts();
+  const distance = format.km(of.distanceM);
+  const stats = [
+    lead,
+    {label: t('common.metrics.pace'), value: format.pace(of.paceSecPerKm)},
+    {label: t('common.metrics.energy'), value: format.kcal(of.energyKcal)},
+  ];
   const {roles, gradient} = usePalette();
   const {image, share} = useImageSharing(fileName);
   const width = useCardWidth();

@@ -39,19 +39,12 @@ export function RunPoster({run}: {run: CountedRun}) {
       }
       fileName={`run-${isoOfDay(run.day)}.png`}
       title={format.date(run.day, 'spoken')}
-      distance={format.km(run.distanceM)}
+      of={run}
       note={region ? t('share.routeNote') : undefined}
-      stats={[
-        {label: t('run.duration'), value: format.duration(run.durationSec)},
-        {
-          label: t('common.metrics.pace'),
-          value: format.pace(run.paceSecPerKm),
-        },
-        {
-          label: t('common.metrics.energy'),
-          value: format.kcal(run.energyKcal),
-        },
-      ]}>
+      lead={{
+        label: t('run.duration'),
+        value: format.duration(run.durationSec),
+      }}>
       {region ? (
         <G>
           <Rect {...PICTURE} rx={12} fill={roles.page} />

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {ChangeLabel} from '../../../components/ChangeLabel';
 import {Figure} from '../../../components/Figure';
@@ -17,13 +18,7 @@ import type {FilteredBand} from '../../../stats/paceRanges';
 import {useStacked} from '../../../themes/layout';
 
 /** A band opens its runs; its best run, beside it, opens that run. */
-export function BandRow({
-  band,
-  filter,
-}: {
-  band: FilteredBand;
-  filter: PaceFilter;
-}) {
+function BandRow({band, filter}: {band: FilteredBand; filter: PaceFilter}) {
   const texts = useTexts();
   const {t, format, spoken} = texts;
   const stack = useStack();
@@ -83,3 +78,23 @@ export function BandRow({
     </View>
   );
 }
+
+export const BandTable = memo(function Bands({
+  bands,
+  filter,
+}: {
+  bands: FilteredBand[];
+  filter: PaceFilter;
+}) {
+  const {t} = useTexts();
+  return (
+    <View className="gap-2">
+      {bands.map(band => (
+        <BandRow key={band.fromM} band={band} filter={filter} />
+      ))}
+      {bands.some(band => band.change !== null) ? (
+        <Caption>{t('pace.changeNote')}</Caption>
+      ) : null}
+    </View>
+  );
+});
