@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {demoRoute} from '../preview/demo/demoHistory';
 import {MINUTE, aRun, at, straightRoute} from '../testing/builders';
 import {expect, test} from './phone';
 
@@ -90,6 +91,24 @@ test('a run shows its splits, weather and source', async ({phone}) => {
   await expect(phone.tile('Humidity')).toContainText('64 %');
   await expect(phone.tile('Temperature')).toContainText('4 °C');
   await expect(phone.tile('Recorded by')).toContainText('Watch');
+});
+
+test('a run of 100,000 points opens, thinned for drawing', async ({
+  phone,
+  page,
+}) => {
+  const {run, route} = demoRoute(100_000);
+  await phone.open({runs: [run], routes: {[run.id]: route}});
+  await phone.tap('Last run');
+  const lines = page
+    .getByRole('img', {name: 'Route, coloured by pace'})
+    .locator('path');
+  await expect(phone.button('Show more splits')).toBeVisible();
+  const corners = await lines.evaluateAll(
+    paths => paths.flatMap(path => path.getAttribute('d').split('L')).length,
+  );
+  expect(corners).toBeGreaterThan(500);
+  expect(corners).toBeLessThan(1200);
 });
 
 test('records open their run or period', async ({phone}) => {

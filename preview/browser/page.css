@@ -2,7 +2,7 @@ html,
 body,
 #root {
   height: 100%;
-  overflow: hidden;
+  overflow: clip;
 }
 
 #root {

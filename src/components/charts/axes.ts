@@ -73,7 +73,7 @@ export function extentWithoutOutliers(
   const share = (part: number) =>
     sorted[Math.round((sorted.length - 1) * part)]!;
   const [low, high] = [share(0.1), share(0.9)];
-  const margin = Math.max(leastMargin, 2 * (high - low));
+  const margin = Math.max(leastMargin, high - low);
   return extent(
     values.filter(value => value >= low - margin && value <= high + margin),
   );

@@ -16,4 +16,4 @@ export interface RouteMapProps extends MapFrame {
 export type RouteMap = ComponentType<RouteMapProps>;
 
 /** The faster the band, the bolder its line, so that colour is not the only cue. */
-export const lineWidthOf = (band: number) => 7 - band;
+export const lineWidthOf = (band: number) => 5.5 - 0.75 * band;

@@ -2,6 +2,7 @@ import {TotalsRow} from '../../components/TotalsRow';
 import type {Figures} from '../../hooks/reading';
 import {useTexts} from '../../i18n/texts';
 import type {DayRange} from '../../models/time';
+import {periodOf} from '../../stats/calendar';
 
 interface Props {
   figures: Figures;
@@ -20,7 +21,12 @@ export function LifetimeRow({
       title={sharedSince === null ? t('common.lifetime') : since}
       dates={sharedSince === null ? since : undefined}
       totals={periods.lifetime}
-      onPress={() => onOpen({first, last: now.today})}
+      onPress={() =>
+        onOpen({
+          first: periodOf('year', first).first,
+          last: periods.year.range.last,
+        })
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useState, type PropsWithChildren} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -14,6 +14,8 @@ interface Props {
   goalId: string;
   form: 'DistanceGoal' | 'RaceGoal';
 }
+
+const styles = StyleSheet.create({untouchable: {pointerEvents: 'none'}});
 
 /** A swipe offers edit and delete. A tap opens the form, which has both too. */
 export function SwipeableGoal({
@@ -60,7 +62,8 @@ export function SwipeableGoal({
         renderRightActions={actions}
         onSwipeableOpenStartDrag={() => setOpen(true)}
         onSwipeableClose={() => setOpen(false)}>
-        {children}
+        {/* A swipe must not end as a tap on the goal. */}
+        <View style={isOpen ? styles.untouchable : null}>{children}</View>
       </Swipeable>
       {question}
     </>
