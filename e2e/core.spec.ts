@@ -61,6 +61,7 @@ test('a rolling tile opens exactly its range, with its totals and runs', async (
   await expect(phone.tile('Totals')).toContainText('51.00 km');
   await expect(phone.button('Tue, 8 Dec 2026')).toBeVisible();
   await expect(phone.button('Mon, 7 Dec 2026')).toHaveCount(0);
+  await expect(phone.text('8 – 31 Dec 2026')).toBeVisible();
 
   await phone.choose('Month');
   await expect(phone.button('Later')).toBeDisabled();
@@ -129,7 +130,7 @@ test('the count is explained, and a left-out run stays out until it is taken bac
   await expect(
     phone.text('9 workouts in Health, 1 copy, 1 left out, 7 runs'),
   ).toBeVisible();
-  await expect.poll(async () => (await phone.stored()).leftOut.length).toBe(1);
+  await expect.poll(async () => (await phone.stored()).leftOut.length).toBe(2);
 
   await page.reload();
   await expect(phone.tile('This week')).toContainText('25.00 km');

@@ -157,7 +157,7 @@ test('storage holds no health data, apart from the ids of left-out runs', async 
   await settle();
   expect(Object.keys(device.storage.items)).toEqual(['saved']);
   expect(device.stored()).toEqual({
-    leftOut: [[run.id]],
+    leftOut: [run.id],
     goals: {distance: [], races: [], dismissed: []},
     settings: {maxHrOverride: null, remindersOn: false, language: 'system'},
     reminderLog: [],

@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
 import {currentTexts} from '../i18n/texts';
 import type {CountedRun} from '../models/history';
-import {copyIdsOf, idsOf} from '../stats/counting/leftOut';
+import {idsOf} from '../stats/counting/leftOut';
 import type {AppState} from '../store/createStore';
 import {changes} from '../store/savedSlice';
 import {isLoaded} from '../store/statusSlice';
@@ -42,6 +42,6 @@ export function useLeavingOut() {
   const change = useChange();
   return {
     leaveOut: (run: CountedRun) => change(changes.runLeftOut(idsOf(run))),
-    takeBack: (run: CountedRun) => change(changes.runTakenBack(copyIdsOf(run))),
+    takeBack: (run: CountedRun) => change(changes.runTakenBack(idsOf(run))),
   };
 }

@@ -1,16 +1,10 @@
 import type {DistanceGoal} from '../models/stored';
-import type {DayRange} from '../models/time';
-import {dayOfIso} from '../stats/calendar';
 import type {AutoGoal} from '../stats/goals/autoGoals';
-import type {DistancePlan} from '../stats/goals/distancePlan';
+import {goalRange, type DistancePlan} from '../stats/goals/distancePlan';
 import {HALF_MARATHON_M, MARATHON_M} from '../stats/pace';
 import {unitOfRange} from '../stats/timeView';
+import {lowerBound} from './phrases';
 import type {Texts} from './texts';
-
-export const goalRange = (goal: DistanceGoal): DayRange => ({
-  first: dayOfIso(goal.startDate),
-  last: dayOfIso(goal.endDate),
-});
 
 /** "1,000 km in 2027", or "50 km by 3 Mar 2027". */
 export function goalTitle({t, format}: Texts, goal: DistanceGoal): string {
@@ -26,9 +20,10 @@ export const goalProgressText = (
   {t, format}: Texts,
   goal: DistanceGoal,
   plan: DistancePlan,
+  isWhole: boolean,
 ) =>
   t('goals.doneOf', {
-    done: format.kmNumber(plan.doneM),
+    done: lowerBound(format.kmNumber(plan.doneM), isWhole),
     target: format.exactKm(goal.targetKm),
   });
 

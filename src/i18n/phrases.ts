@@ -1,8 +1,10 @@
 import type {CountedRun, History, Metric, Totals} from '../models/history';
+import type {Day, DayRange} from '../models/time';
 import {isDistanceKind, type MilestoneKind} from '../stats/milestoneSteps';
 import type {NextMilestone} from '../stats/milestones';
 import {MARATHON_M} from '../stats/pace';
 import type {DistanceBand} from '../stats/paceBands';
+import {isFullyShared} from '../stats/sharedDays';
 import {METRICS, metricOf} from '../stats/totals';
 import type {Texts} from './texts';
 
@@ -119,3 +121,17 @@ export function countSentence(
     format.runs(runs.length),
   );
 }
+
+/** The day from which a range counts, where Health shares only a part of it. */
+export const countsSince = (
+  {t, format}: Texts,
+  range: DayRange,
+  sharedSince: Day | null,
+) =>
+  isFullyShared(range, sharedSince)
+    ? undefined
+    : t('common.since', {date: format.date(sharedSince!)});
+
+/** For places with no room to say that Health shares only a part of a total. */
+export const lowerBound = (figure: string, isWhole: boolean) =>
+  isWhole ? figure : `≥${figure}`;

@@ -9,9 +9,7 @@ export type DropReason =
   /** A longer recording whose distance its parts already hold. */
   | 'covered'
   /** A longer recording that was never stopped. */
-  | 'leftRunning'
-  /** Went with a run that the user left out. */
-  | 'leftOutWith';
+  | 'leftRunning';
 
 export interface DroppedWorkout {
   workout: Run;
@@ -30,9 +28,6 @@ export interface CountedRun extends Run {
   overlaps: boolean;
   dropped: readonly DroppedWorkout[];
 }
-
-/** One choice to leave a run out: its id, then the ids dropped in its favour. */
-export type LeftOutChoice = readonly string[];
 
 export interface History {
   /** Running workouts that have started, before any is dropped. */

@@ -17,7 +17,7 @@ export interface SnapshotEntry {
   weekKm: number;
   monthKm: number;
   yearKm: number;
-  /** The number alone, formatted: "42.19". The unit is always km. */
+  /** The number alone, formatted: "42.19", or "≥42.19" where Health shares only a part. The unit is always km. */
   weekText: string;
   monthText: string;
   yearText: string;

@@ -92,3 +92,8 @@ export const daysIn = (range: DayRange) => range.last - range.first + 1;
 
 export const includesDay = (range: DayRange, day: Day) =>
   day >= range.first && day <= range.last;
+
+export const overlapOf = (a: DayRange, b: DayRange): DayRange => ({
+  first: Math.max(a.first, b.first),
+  last: Math.min(a.last, b.last),
+});

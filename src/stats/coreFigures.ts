@@ -1,5 +1,5 @@
 import type {Run} from '../models/health';
-import type {History, LeftOutChoice} from '../models/history';
+import type {History} from '../models/history';
 import type {Moment} from '../models/time';
 import {countRuns} from './counting/countRuns';
 import {milestonesOf, type MilestoneFigures} from './milestones';
@@ -18,7 +18,7 @@ export interface CoreFigures {
 export function coreFigures(
   workouts: readonly Run[],
   now: Moment,
-  leftOut: readonly LeftOutChoice[] = [],
+  leftOut: readonly string[] = [],
 ): CoreFigures {
   const history = countRuns(workouts, now.instant, now.zone, leftOut);
   return {

@@ -14,16 +14,12 @@ const LOWER_EDGES_M = [
 ];
 const UPPER_EDGES_M = [...LOWER_EDGES_M.slice(1).map(leastReaching), Infinity];
 
-// Float noise must not break a tie, which goes to the earlier run.
-const TIE_SEC = 1e-6;
-
 export interface DistanceBand {
   fromM: number;
   /** Not included; null for the last band. */
   toM: number | null;
   runs: CountedRun[];
   paceSecPerKm: number | null;
-  fastest: CountedRun | null;
 }
 
 /** Sorts the runs that have a pace into bands of distance. */
@@ -33,7 +29,6 @@ export function paceByDistance(runs: readonly CountedRun[]): DistanceBand[] {
     toM: LOWER_EDGES_M[index + 1] ?? null,
     runs: [],
     paceSecPerKm: null,
-    fastest: null,
   }));
   for (let i = 0, count = runs.length; i < count; i++) {
     const run = runs[i]!;
@@ -43,14 +38,7 @@ export function paceByDistance(runs: readonly CountedRun[]): DistanceBand[] {
       while (distanceM >= UPPER_EDGES_M[index]!) {
         index++;
       }
-      const band = bands[index]!;
-      band.runs.push(run);
-      if (
-        band.fastest === null ||
-        paceSecPerKm < band.fastest.paceSecPerKm! - TIE_SEC
-      ) {
-        band.fastest = run;
-      }
+      bands[index]!.runs.push(run);
     }
   }
   bands.forEach(band => {

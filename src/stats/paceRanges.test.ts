@@ -1,13 +1,14 @@
 import {aRun, counted, momentOf} from '../../testing/builders';
+import {coreFigures} from './coreFigures';
 import {filteredBands, hasIndoorAndOutdoor} from './paceRanges';
 
-const {today} = momentOf('2027-01-06T20:00');
+const now = momentOf('2027-01-06T20:00');
 const bandsOf = (workouts, filter = {}) =>
-  filteredBands(
-    counted(workouts),
-    {range: 'all', place: 'any', ...filter},
-    today,
-  );
+  filteredBands(coreFigures(workouts, now), {
+    range: 'all',
+    place: 'any',
+    ...filter,
+  });
 
 test('a band has its runs, their joint pace and the best of them', () => {
   const fast = aRun('2026-05-01T07:00', 5, 25);

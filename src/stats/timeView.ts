@@ -1,6 +1,13 @@
 import type {CountedRun} from '../models/history';
 import type {CalendarUnit, Day, DayRange, PeriodUnit} from '../models/time';
-import {dayOfDate, daysIn, periodOf, periodsIn, yearOf} from './calendar';
+import {
+  dayOfDate,
+  daysIn,
+  overlapOf,
+  periodOf,
+  periodsIn,
+  yearOf,
+} from './calendar';
 import {PERIOD_UNITS, type RangeTotals} from './periods';
 import {groupByPeriod, totalsIn} from './totals';
 
@@ -71,10 +78,7 @@ export const totalsPerStep = (
   unit: CalendarUnit,
 ): RangeTotals[] =>
   periodsIn(unit, range).map(period => {
-    const part = {
-      first: Math.max(period.first, range.first),
-      last: Math.min(period.last, range.last),
-    };
+    const part = overlapOf(period, range);
     return {range: part, totals: totalsIn(runs, part)};
   });
 

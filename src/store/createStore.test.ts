@@ -38,7 +38,7 @@ test('changes survive a restart', async () => {
   await wait();
   expect((await opened(storage)).state().saved).toEqual(state().saved);
   expect(state().saved).toMatchObject({
-    leftOut: [['a', 'b']],
+    leftOut: ['a', 'b'],
     damageToReport: false,
   });
 });
@@ -113,5 +113,5 @@ test('a failed write is reported, and made good by the next try', async () => {
   expect(state().status.storage).toBe('writeFailed');
   await open();
   expect(state().status.storage).toBe('ready');
-  expect(JSON.parse(storage.items.saved).leftOut).toEqual([['a']]);
+  expect(JSON.parse(storage.items.saved).leftOut).toEqual(['a']);
 });

@@ -1,5 +1,4 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {LeftOutChoice} from '../models/history';
 import type {
   DistanceGoal,
   Goals,
@@ -10,7 +9,8 @@ import type {
 
 /** All that the app writes to its own storage. */
 export interface Saved {
-  leftOut: LeftOutChoice[];
+  /** The ids of left-out runs and their copies. */
+  leftOut: string[];
   goals: Goals;
   settings: Settings;
   reminderLog: ReminderLogEntry[];
@@ -36,12 +36,10 @@ export const savedSlice = createSlice({
   initialState: NOTHING_SAVED,
   reducers: {
     runLeftOut(saved, {payload: ids}: PayloadAction<string[]>) {
-      saved.leftOut.push(ids);
+      saved.leftOut.push(...ids);
     },
     runTakenBack(saved, {payload: ids}: PayloadAction<string[]>) {
-      saved.leftOut = saved.leftOut.filter(
-        choice => !choice.some(id => ids.includes(id)),
-      );
+      saved.leftOut = saved.leftOut.filter(id => !ids.includes(id));
     },
     distanceGoalSaved({goals}, {payload}: PayloadAction<DistanceGoal>) {
       upsert(goals.distance, payload);

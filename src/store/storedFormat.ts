@@ -78,7 +78,7 @@ export function decodeStored(text: string): {saved: Saved; damaged: boolean} {
   );
 
   const saved: Saved = {
-    leftOut: list(v.array(id), stored.leftOut),
+    leftOut: list(id, stored.leftOut),
     goals: {
       distance: list(distanceGoal, goals.distance),
       races: list(raceGoal, goals.races),

@@ -1,5 +1,4 @@
 import {lruMemoize} from '@reduxjs/toolkit';
-import type {LeftOutChoice} from '../models/history';
 import type {Day, Moment} from '../models/time';
 import {localDayOf} from '../stats/calendar';
 import {coreFigures, type CoreFigures} from '../stats/coreFigures';
@@ -20,7 +19,7 @@ export const createFigureSource = () =>
     (
       reading: Reading,
       calendar: Moment,
-      leftOut: readonly LeftOutChoice[],
+      leftOut: readonly string[],
     ): Figures => {
       const {readAt, sharedSince, workouts} = reading;
       const now = isSameDayAndZone(readAt, calendar) ? readAt : calendar;

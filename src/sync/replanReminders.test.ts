@@ -49,6 +49,19 @@ test('each reminder is in the stored log, and switching off removes only future 
 test('nothing is scheduled that could not be logged', async () => {
   const {device} = await withRemindersOn();
   device.storage.setItem.mockRejectedValue(new Error('Disk full'));
+  const pending = device.reminders.pending();
+  device.foreground();
+  await wait();
+  expect(device.reminders.pending()).toEqual(pending);
+
+  device.health.saveRun(aRun('2027-01-04T04:00', 5));
+  await wait();
+  expect(device.reminders.pending()).toEqual([]);
+});
+
+test('with no run readable there are no reminders', async () => {
+  const {device} = await withRemindersOn();
+  device.health.conditions.refused = ['workouts'];
   device.foreground();
   await wait();
   expect(device.reminders.pending()).toEqual([]);

@@ -1,8 +1,11 @@
 import {v4 as uuid} from 'uuid';
 import {currentTexts} from '../i18n/texts';
 import type {Services} from '../lib/Services';
+import type {ReminderLogEntry} from '../models/stored';
 import {DAY_MS} from '../stats/calendar';
+import {goalRange} from '../stats/goals/distancePlan';
 import {planReminders} from '../stats/reminders';
+import {isFullyShared} from '../stats/sharedDays';
 import type {SavedData} from '../store/createStore';
 import {changes} from '../store/savedSlice';
 import {statusChanged} from '../store/statusSlice';
@@ -15,7 +18,8 @@ const LOG_KEPT_MS = 14 * DAY_MS;
 export async function replanReminders(
   {reminders, clock}: Services,
   {store, flush}: SavedData,
-  figures: Figures | null,
+  /** Null where no workout is readable, and undefined before the first good read. */
+  figures: Figures | null | undefined,
 ) {
   const isOn = () => store.getState().saved.settings.remindersOn;
   if (isOn() && !(await reminders.isPermitted())) {
@@ -23,30 +27,51 @@ export async function replanReminders(
     store.dispatch(statusChanged({remindersDenied: true}));
   }
   // Without a good read, the last plan is the best there is.
-  if (isOn() && !figures) {
+  if (isOn() && figures === undefined) {
     return;
   }
 
-  // Cancelled before the log forgets them, so that none can fire unlogged.
-  await reminders.replacePending([]);
-  const now = clock.now();
   const {goals, reminderLog} = store.getState().saved;
-  const sent = reminderLog.filter(
-    ({sentAt}) => sentAt <= now.instant && sentAt > now.instant - LOG_KEPT_MS,
-  );
   const plan =
     isOn() && figures
-      ? planReminders({runs: figures.history.runs, goals, log: sent, now})
+      ? planReminders({
+          runs: figures.history.runs,
+          // A goal that Health shares only a part of may not be behind at all.
+          goals: {
+            ...goals,
+            distance: goals.distance.filter(goal =>
+              isFullyShared(goalRange(goal), figures.sharedSince),
+            ),
+          },
+          log: reminderLog,
+          now: clock.now(),
+        })
       : [];
-  const planned = plan.map(({at, reason}) => ({
-    id: uuid(),
-    sentAt: at,
-    reason,
-  }));
-  if (planned.length > 0 || sent.length < reminderLog.length) {
-    store.dispatch(changes.remindersLogged([...sent, ...planned]));
+  const isSent = ({sentAt}: ReminderLogEntry) => sentAt <= clock.now().instant;
+  const isExpired = ({sentAt}: ReminderLogEntry) =>
+    sentAt < clock.now().instant - LOG_KEPT_MS;
+  let planned = reminderLog.filter(entry => !isSent(entry));
+  const isUnchanged =
+    plan.length === planned.length &&
+    plan.every(
+      ({at, reason}, i) =>
+        at === planned[i]!.sentAt && reason === planned[i]!.reason,
+    );
+
+  if (!isUnchanged || plan.length === 0) {
+    // Cancelled before the log forgets them, so that none can fire unlogged.
+    await reminders.replacePending([]);
+    planned = plan.map(({at, reason}) => ({id: uuid(), sentAt: at, reason}));
+    const log = [
+      ...reminderLog.filter(entry => isSent(entry) && !isExpired(entry)),
+      ...planned,
+    ];
+    if (!isUnchanged || log.length < reminderLog.length) {
+      store.dispatch(changes.remindersLogged(log));
+    }
   }
 
+  // Also when unchanged: the language may be another, or the last try may have failed.
   if (planned.length > 0 && (await flush())) {
     const {t} = currentTexts();
     await reminders.replacePending(

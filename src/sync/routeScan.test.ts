@@ -81,6 +81,22 @@ test('a route that fails is retried, and never read as no route', async () => {
   expect([status(), fiveKm()]).toEqual(['complete', 1500]);
 });
 
+test('a best stays while its route cannot be read again', async () => {
+  const workouts = [
+    aRun('2027-01-05T07:00', 6, 24, {hasRoute: true}),
+    ...history(2),
+  ];
+  const {scan, health, status, fiveKm} = scanOf(workouts);
+  scan.follow(counted(workouts));
+  await wait();
+  const seen = new Set();
+  scan.state.subscribe(() => seen.add(`${status()} ${fiveKm()}`));
+  health.conditions.failing = true;
+  scan.follow(counted(workouts));
+  await wait(5000);
+  expect([...seen]).toEqual(['complete 1200']);
+});
+
 test('a locked store ends the scan early', async () => {
   const workouts = history(200);
   const {scan, health, getRoute, status} = scanOf(workouts);

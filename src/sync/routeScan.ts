@@ -40,7 +40,10 @@ export function createRouteScan(health: HealthSource) {
     done: 0,
     total: 0,
   });
-  const known = new Map<string, Omit<Effort, 'run'>[]>();
+  const known = new Map<
+    string,
+    {efforts: Omit<Effort, 'run'>[]; isSettled: boolean}
+  >();
   let wanted: readonly CountedRun[] | null = null;
 
   async function routeOf(run: CountedRun) {
@@ -63,23 +66,27 @@ export function createRouteScan(health: HealthSource) {
     const takeTurn = createPacer();
     await takeTurn();
     const order = scanOrder(runs);
-    let found: Effort[] = [];
-    const queue = order.filter(run => {
-      const efforts = known.get(keyOf(run));
-      efforts?.forEach(effort => found.push({...effort, run}));
-      return !efforts;
-    });
-    let done = order.length - queue.length;
+    const remembered = (run: CountedRun) =>
+      (known.get(keyOf(run))?.efforts ?? []).map(effort => ({...effort, run}));
+    // A run that is read again keeps its last efforts until that read succeeds.
+    const queue = order.filter(run => !known.get(keyOf(run))?.isSettled);
+    const unread = new Set(order.filter(run => !known.has(keyOf(run))));
+    let found = order.flatMap(remembered);
     let next = 0;
     let failuresInARow = 0;
     let reportedAt = 0;
 
-    function report(status: ScanState['status']) {
+    function report(unlessComplete: ScanState['status']) {
       if (wanted === runs) {
         const bests = fastestEfforts(found);
         found = bests.flatMap(({best}) => best ?? []);
         reportedAt = Date.now();
-        state.set({bests, status, done, total: order.length});
+        state.set({
+          bests,
+          status: unread.size === 0 ? 'complete' : unlessComplete,
+          done: order.length - unread.size,
+          total: order.length,
+        });
       }
     }
 
@@ -97,20 +104,17 @@ export function createRouteScan(health: HealthSource) {
           await takeTurn();
           const efforts = effortsOf(run, points);
           found.push(...efforts);
-          done++;
-          if (
-            Date.now() - run.end > SETTLES_AFTER_MS &&
-            (points.length > 0 || !run.hasRoute)
-          ) {
-            known.set(
-              keyOf(run),
-              efforts.map(({distanceM, timeSec, scaled}) => ({
-                distanceM,
-                timeSec,
-                scaled,
-              })),
-            );
-          }
+          unread.delete(run);
+          known.set(keyOf(run), {
+            efforts: efforts.map(({distanceM, timeSec, scaled}) => ({
+              distanceM,
+              timeSec,
+              scaled,
+            })),
+            isSettled:
+              Date.now() - run.end > SETTLES_AFTER_MS &&
+              (points.length > 0 || !run.hasRoute),
+          });
         }
         if (Date.now() - reportedAt > REPORT_EVERY_MS) {
           report('scanning');
@@ -120,7 +124,9 @@ export function createRouteScan(health: HealthSource) {
 
     report('scanning');
     await Promise.all(Array.from({length: ROUTES_AT_ONCE}, work));
-    report(done === order.length ? 'complete' : 'incomplete');
+    // Anew, as a replaced route may have taken a best away.
+    found = order.flatMap(remembered);
+    report('incomplete');
   }
 
   return {

@@ -95,6 +95,44 @@ test('a burst of workouts is one refresh', async () => {
   expect(weekKm(device)).toBe(25);
 });
 
+test('a long import does not keep every read from ending', async () => {
+  const {device} = await launched();
+  device.health.conditions.delayMs = 1200;
+  for (let hour = 10; hour < 20; hour++) {
+    device.health.saveRun(aRun(`2027-01-05T${hour}:00`, 5));
+    await wait(600);
+  }
+  expect(weekKm(device)).toBeGreaterThan(10);
+  await wait(5000);
+  expect(weekKm(device)).toBe(60);
+});
+
+test('a refresh that is taken over ends with the one that took over', async () => {
+  const {device, runtime} = await launched();
+  device.health.conditions.delayMs = 300;
+  const ended = jest.fn();
+  runtime.refresh().then(ended);
+  await wait(20);
+  device.foreground();
+  await wait(200);
+  expect(ended).not.toHaveBeenCalled();
+  await wait(200);
+  expect(ended).toHaveBeenCalled();
+});
+
+test('a total of which Health shares only a part is published as a lower bound', async () => {
+  const {device, dispatch} = await launched({
+    conditions: {sharedSince: at('2027-01-03T12:00')},
+  });
+  dispatch(changes.distanceGoalSaved(YEAR_GOAL));
+  await wait();
+  expect(device.published().entries[0]).toMatchObject({
+    weekText: '10.00',
+    yearText: '≥10.00',
+    goalSummaries: [{progressText: '≥10.00 of 100\u00a0km'}],
+  });
+});
+
 test('an older result never replaces a newer one', async () => {
   const {device} = await launched();
   device.health.conditions.delayMs = 10_000;

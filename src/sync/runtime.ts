@@ -47,7 +47,14 @@ export function startRuntime(services: Services) {
   });
   const replan = oneAtATime(async () => {
     if (isStorageLoaded()) {
-      await patiently(replanReminders(services, savedData, knownFigures()));
+      const hasRead = queryClient.getQueryData(query.queryKey) !== undefined;
+      await patiently(
+        replanReminders(
+          services,
+          savedData,
+          hasRead ? knownFigures() : undefined,
+        ),
+      );
     }
   });
 
@@ -59,23 +66,19 @@ export function startRuntime(services: Services) {
     }
   }
 
-  let newestRefresh = 0;
-  /** Never rejects. A newer refresh takes over from an older one, whose result is dropped. */
-  async function refresh(): Promise<void> {
-    const thisRefresh = ++newestRefresh;
+  async function readAndPublish(isNewest: () => boolean) {
     followCalendar();
     applyLanguage(store.getState().saved.settings.language);
     const opening = savedData.open();
     await queryClient.cancelQueries(query);
-    if (thisRefresh !== newestRefresh) {
-      return;
+    if (isNewest()) {
+      await Promise.all([
+        opening,
+        queryClient.prefetchQuery({...query, staleTime: 0}),
+      ]);
     }
-    await Promise.all([
-      opening,
-      queryClient.prefetchQuery({...query, staleTime: 0}),
-    ]);
-    if (thisRefresh !== newestRefresh) {
-      return;
+    if (!isNewest()) {
+      return newest;
     }
     followCalendar();
     if (queryClient.getQueryState(query.queryKey)?.status === 'success') {
@@ -83,6 +86,14 @@ export function startRuntime(services: Services) {
       await publish();
     }
     await replan();
+  }
+
+  let newest: Promise<void>;
+  /** Never rejects. A newer refresh takes over from an older one, which then waits for it. */
+  function refresh(): Promise<void> {
+    const mine: Promise<void> = readAndPublish(() => newest === mine);
+    newest = mine;
+    return mine;
   }
 
   let before = store.getState().saved;

@@ -1,7 +1,7 @@
 import {goalProgressText, goalTitle} from '../i18n/goalPhrases';
+import {lowerBound} from '../i18n/phrases';
 import type {Texts} from '../i18n/texts';
 import type {Instant} from '../models/health';
-import type {CountedRun} from '../models/history';
 import {
   SNAPSHOT_VERSION,
   type Snapshot,
@@ -16,43 +16,58 @@ import {
   momentAt,
   periodOf,
 } from '../stats/calendar';
-import type {CoreFigures} from '../stats/coreFigures';
 import {currentGoals} from '../stats/goals/currentGoals';
-import {distancePlan} from '../stats/goals/distancePlan';
+import {distancePlan, goalRange} from '../stats/goals/distancePlan';
 import {raceStatus} from '../stats/goals/raceStatus';
 import {PERIOD_UNITS} from '../stats/periods';
 import {cutToKm} from '../stats/rounding';
+import {isFullyShared} from '../stats/sharedDays';
 import {totalsIn} from '../stats/totals';
+import type {Figures} from './figures';
 
 function entryAt(
   moment: Moment,
-  runs: readonly CountedRun[],
+  {history: {runs}, sharedSince}: Figures,
   goals: Goals,
   texts: Texts,
 ): SnapshotEntry {
-  const metresOf = (unit: PeriodUnit) =>
-    totalsIn(runs, periodOf(unit, moment.today)).distanceM;
+  function totalOf(unit: PeriodUnit) {
+    const range = periodOf(unit, moment.today);
+    const {distanceM} = totalsIn(runs, range);
+    return {
+      km: cutToKm(distanceM),
+      text: lowerBound(
+        texts.format.kmNumber(distanceM),
+        isFullyShared(range, sharedSince),
+      ),
+    };
+  }
   const [week, month, year] = [
-    metresOf('week'),
-    metresOf('month'),
-    metresOf('year'),
+    totalOf('week'),
+    totalOf('month'),
+    totalOf('year'),
   ];
   const {distance, races} = currentGoals(goals, moment.today);
   return {
     validFrom: moment.instant,
-    weekKm: cutToKm(week),
-    monthKm: cutToKm(month),
-    yearKm: cutToKm(year),
-    weekText: texts.format.kmNumber(week),
-    monthText: texts.format.kmNumber(month),
-    yearText: texts.format.kmNumber(year),
+    weekKm: week.km,
+    monthKm: month.km,
+    yearKm: year.km,
+    weekText: week.text,
+    monthText: month.text,
+    yearText: year.text,
     goalSummaries: [
       ...distance.map(goal => {
         const plan = distancePlan(goal, runs, moment);
         return {
           title: goalTitle(texts, goal),
           progress: plan.progress,
-          progressText: goalProgressText(texts, goal, plan),
+          progressText: goalProgressText(
+            texts,
+            goal,
+            plan,
+            isFullyShared(goalRange(goal), sharedSince),
+          ),
         };
       }),
       // The date, as a countdown would go stale on the watch.
@@ -67,11 +82,12 @@ function entryAt(
 
 /** One entry for now, and one for each coming end of this week, month and year. */
 export function snapshotOf(
-  {history, now}: CoreFigures,
+  figures: Figures,
   goals: Goals,
   readAt: Instant,
   texts: Texts,
 ): Snapshot {
+  const {now} = figures;
   const nextStarts = new Set(
     PERIOD_UNITS.map(unit => periodOf(unit, now.today, 1).first),
   );
@@ -83,6 +99,6 @@ export function snapshotOf(
     version: SNAPSHOT_VERSION,
     language: texts.language,
     updatedAt: readAt,
-    entries: moments.map(moment => entryAt(moment, history.runs, goals, texts)),
+    entries: moments.map(moment => entryAt(moment, figures, goals, texts)),
   };
 }

@@ -1,6 +1,7 @@
 import {AppState} from 'react-native';
 import type {Services} from '../lib/Services';
 import {DAY_MS, instantOf} from '../stats/calendar';
+import {oneAtATime} from './oneAtATime';
 
 // Several apps often save the same run within moments.
 const BURST_MS = 500;
@@ -10,7 +11,7 @@ const CLOCK_CHECK_MS = 15_000;
 /** Refreshes on a new workout, on foreground, and when the day or the zone changes. */
 export function watchForChanges(
   {health, clock}: Services,
-  refresh: () => void,
+  refresh: () => Promise<void>,
   hasCalendarMoved: () => boolean,
 ): () => void {
   let burst: ReturnType<typeof setTimeout> | undefined;
@@ -29,10 +30,12 @@ export function watchForChanges(
   }
   checkClock();
 
+  // In turn, or a long import would cancel each read with the next.
+  const refreshInTurn = oneAtATime(refresh);
   const stopObserving = health.onNewWorkout(() => {
     burst ??= setTimeout(() => {
       burst = undefined;
-      refresh();
+      refreshInTurn();
     }, BURST_MS);
   });
   const foreground = AppState.addEventListener('change', state => {

@@ -11,7 +11,6 @@ import {useStack, type ScreenProps} from '../../hooks/navigation';
 import type {Figures} from '../../hooks/reading';
 import {spokenTotals} from '../../i18n/phrases';
 import {useTexts} from '../../i18n/texts';
-import type {CountedRun} from '../../models/history';
 import type {DayRange} from '../../models/time';
 import {periodOf} from '../../stats/calendar';
 import {PERIOD_UNITS} from '../../stats/periods';
@@ -25,7 +24,7 @@ import {RangeChart} from './components/RangeChart';
 import {YearComparison} from './components/YearComparison';
 
 const VIEWS = [...PERIOD_UNITS, 'compare'] as const;
-const NO_RUNS: readonly CountedRun[] = [];
+const NO_LIST = {runs: []};
 
 function Charts({figures, opened}: {figures: Figures; opened: DayRange}) {
   const texts = useTexts();
@@ -38,7 +37,13 @@ function Charts({figures, opened}: {figures: Figures; opened: DayRange}) {
   const unit = unitOfRange(range);
   const totals = totalsOf(runs);
   // The list starts below the fold, and must not slow a pinch.
-  const listed = useDeferredValue(comparing ? NO_RUNS : runs, NO_RUNS);
+  const listed = useDeferredValue(
+    useMemo(
+      () => (comparing ? NO_LIST : {runs, within: range}),
+      [comparing, runs, range],
+    ),
+    NO_LIST,
+  );
 
   function chooseView(view: (typeof VIEWS)[number]) {
     setComparing(view === 'compare');
@@ -48,7 +53,7 @@ function Charts({figures, opened}: {figures: Figures; opened: DayRange}) {
   }
 
   return (
-    <RunList runs={listed} firstRows={3}>
+    <RunList {...listed} firstRows={3}>
       <Card>
         <Chips
           label={t('charts.view')}

@@ -2,7 +2,8 @@ import {act, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {openApp, settle, show, spokenValue, tap} from '../../../testing/app';
 import {aRun, at} from '../../../testing/builders';
-import {aDevice} from '../../../testing/device';
+import {aDevice, memoryStorage} from '../../../testing/device';
+import version1 from '../../store/fixtures/version1.json';
 
 const runs = [
   aRun('2026-12-01T07:00', 12, 66),
@@ -117,6 +118,23 @@ test('where Health shares only recent runs, figures say from when they count', a
   expect(
     screen.getByText('Since 7 Dec 2026, as far back as Health shares'),
   ).toBeTruthy();
+});
+
+test('a goal of which Health shares only a part is neither ahead nor behind', async () => {
+  const storage = memoryStorage({
+    saved: JSON.stringify({
+      ...version1,
+      settings: {...version1.settings, language: 'en'},
+    }),
+  });
+  await openApp({
+    runs,
+    storage,
+    conditions: {sharedSince: at('2027-01-05T12:00')},
+  });
+  expect(spokenValue(/^1,000.km in 2027/)).toMatch(
+    /^Health shares only a part of this time, ≥5.00 of 1,000 kilometres/,
+  );
 });
 
 test('nothing is read before access has been asked', async () => {

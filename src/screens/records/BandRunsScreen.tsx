@@ -21,13 +21,10 @@ export function BandRunsScreen({
   const {t, format, spoken} = texts;
   const open = useOpen();
   // This screen is opened from figures, and the last ones are never dropped.
-  const {history, now} = useFigures()!;
+  const figures = useFigures()!;
   const band = useMemo(
-    () =>
-      filteredBands(history.runs, filter, now.today).find(
-        other => other.fromM === fromM,
-      )!,
-    [history, now, filter, fromM],
+    () => filteredBands(figures, filter).find(other => other.fromM === fromM)!,
+    [figures, filter, fromM],
   );
   const selection = inline(
     t(`pace.ranges.${filter.range}`),

@@ -14,12 +14,16 @@ export function ShareScreen({route: {params}}: ScreenProps<'Share'>) {
   return (
     <Page title={t('common.share')}>
       <WithFigures evenWithoutRuns>
-        {({history}) => {
+        {({history, sharedSince}) => {
           const run = 'runId' in params && findRun(history, params.runId);
           return (
             <Cards>
               {'range' in params ? (
-                <PeriodPoster runs={history.runs} range={params.range} />
+                <PeriodPoster
+                  runs={history.runs}
+                  range={params.range}
+                  sharedSince={sharedSince}
+                />
               ) : run ? (
                 <RunPoster run={run} />
               ) : (

@@ -11,7 +11,6 @@ import {useAccess, useFigures} from '../../hooks/reading';
 import {useCalendar} from '../../hooks/runtime';
 import {
   goalProgressText,
-  goalRange,
   goalStatusText,
   goalTitle,
   raceDistanceName,
@@ -20,8 +19,13 @@ import {aloud, inline, sentence} from '../../i18n/phrases';
 import {useTexts, type Texts} from '../../i18n/texts';
 import type {DistanceGoal, RaceGoal} from '../../models/stored';
 import {dayOfIso} from '../../stats/calendar';
-import {distancePlan, type PlanStatus} from '../../stats/goals/distancePlan';
+import {
+  distancePlan,
+  goalRange,
+  type PlanStatus,
+} from '../../stats/goals/distancePlan';
 import {raceStatus} from '../../stats/goals/raceStatus';
+import {isFullyShared} from '../../stats/sharedDays';
 import {useStacked} from '../../themes/layout';
 
 const TONES: Record<PlanStatus, Tone> = {
@@ -75,29 +79,30 @@ export function DistanceGoalTile({goal}: {goal: DistanceGoal}) {
     figures && isReadable
       ? distancePlan(goal, figures.history.runs, figures.now)
       : null;
+  const isWhole = isFullyShared(goalRange(goal), figures?.sharedSince ?? null);
   function linesIn(texts: Texts) {
     const {t, format} = texts;
     const dates = format.range(goalRange(goal));
     if (!plan) {
       return [t('goals.unknown'), dates];
     }
+    const done = inline(goalProgressText(texts, goal, plan, isWhole), dates);
+    if (!isWhole && plan.status !== 'achieved') {
+      return [t('goals.partlyShared'), done];
+    }
     const {neededPerWeekM} = plan;
     const needed =
       neededPerWeekM === null
         ? []
         : [t('goals.needed', {distance: format.kmToGo(neededPerWeekM)})];
-    return [
-      goalStatusText(texts, plan),
-      ...needed,
-      inline(goalProgressText(texts, goal, plan), dates),
-    ];
+    return [goalStatusText(texts, plan), ...needed, done];
   }
   return (
     <GoalTile
       title={goalTitle(useTexts(), goal)}
       glyph={plan?.status === 'achieved' ? CircleCheck : Target}
       progress={plan?.progress ?? 0}
-      tone={plan ? TONES[plan.status] : 'muted'}
+      tone={plan && isWhole ? TONES[plan.status] : 'muted'}
       linesIn={linesIn}
       onPress={() => stack.navigate('DistanceGoal', {goalId: goal.id})}
     />

@@ -5,7 +5,7 @@ import {totalsOf} from '../totals';
 import {cleanWorkout} from './cleanWorkout';
 import {countRuns, findRun} from './countRuns';
 import {explainCount} from './explainCount';
-import {copyIdsOf, idsOf} from './leftOut';
+import {idsOf} from './leftOut';
 
 const ZERO = at('2026-06-01T07:00');
 const R = {hasRoute: true};
@@ -130,18 +130,32 @@ describe('leaving a run out', () => {
   test('holds when another copy becomes the kept one, or the first is deleted', () => {
     const [watch, phone] = [span(0, 60, 10), span(1, 61, 10.1)];
     const choice = idsOf(count([watch, phone]).runs[0]);
-    expect(count([watch, {...phone, ...R}], [choice]).runs).toEqual([]);
-    expect(count([phone], [choice]).runs).toEqual([]);
+    expect(count([watch, {...phone, ...R}], choice).runs).toEqual([]);
+    expect(count([phone], choice).runs).toEqual([]);
     expect(
-      count([watch, phone, span(2, 62, 10, R)], [choice]).leftOut,
+      count([watch, phone, span(2, 62, 10, R)], choice).leftOut,
     ).toHaveLength(1);
   });
 
-  test('does not bring back a longer recording in its place', () => {
-    const workouts = [span(0, 30, 6, R), span(30, 60, 6, R), span(0, 60, 12)];
-    const history = count(workouts, [idsOf(count(workouts).runs[0])]);
-    expect(km(history)).toBe(6);
-    expect(copyIdsOf(history.leftOut[0])).toEqual([workouts[0].id]);
+  test('does not let its distance return in a longer recording', () => {
+    const [first, second, whole] = [
+      span(0, 30, 6, R),
+      span(30, 60, 6, R),
+      span(0, 60, 12),
+    ];
+    expect(
+      [[first.id], [second.id], [first.id, second.id]].map(ids =>
+        km(count([first, second, whole], ids)),
+      ),
+    ).toEqual([6, 6, 0]);
+    expect(km(count([first, span(0, 40, 6.1)], [first.id]))).toBe(0);
+  });
+
+  test('lets a shorter recording within it count, unmarked', () => {
+    const [part, drive] = [span(0, 10, 2, R), span(0, 60, 20)];
+    expect(count([part, drive], [drive.id]).runs).toMatchObject([
+      {id: part.id, overlaps: false},
+    ]);
   });
 });
 
@@ -149,7 +163,7 @@ test('every workout is a run, a left-out run or a listed copy', () => {
   fc.assert(
     fc.property(messyWorkouts, fc.nat(), (workouts, pick) => {
       const {runs} = countRuns(workouts, AFTER_HISTORY, BERLIN);
-      const choices = runs.length > 0 ? [idsOf(runs[pick % runs.length])] : [];
+      const choices = runs.length > 0 ? idsOf(runs[pick % runs.length]) : [];
       const history = countRuns(workouts, AFTER_HISTORY, BERLIN, choices);
       const ids = [
         ...history.runs,
@@ -188,7 +202,7 @@ test('the groups of copies are those that comparing every pair gives', () => {
         workouts,
         AFTER_HISTORY,
         BERLIN,
-        workouts.map(({id}) => [id]),
+        workouts.map(({id}) => id),
       );
       expect(sorted(leftOut.map(idsOf))).toEqual(
         sorted(chains.map(chain => chain.map(({id}) => id))),

@@ -1,8 +1,8 @@
 import type {Instant, Run} from '../../models/health';
-import type {CountedRun, History, LeftOutChoice} from '../../models/history';
+import type {CountedRun, History} from '../../models/history';
 import type {Zone} from '../../models/time';
 import {mergeCopies} from './copies';
-import {takeLeftOut} from './leftOut';
+import {findLeftOut} from './leftOut';
 import {resolveNested} from './nested';
 import {sortByStart} from './windows';
 
@@ -14,7 +14,7 @@ export function countRuns(
   workouts: readonly Run[],
   now: Instant,
   zone: Zone,
-  choices: readonly LeftOutChoice[] = [],
+  leftOutIds: readonly string[] = [],
 ): History {
   const started: Run[] = [];
   let inOrder = true;
@@ -32,10 +32,10 @@ export function countRuns(
     }
   }
   const merged = mergeCopies(inOrder ? started : sortByStart(started), zone);
-  const {remaining, leftOut} = takeLeftOut(merged, choices);
+  const leftOut = findLeftOut(merged, leftOutIds);
   return {
     workoutCount: started.length,
-    runs: resolveNested(remaining),
+    runs: resolveNested(merged, leftOut),
     leftOut,
   };
 }

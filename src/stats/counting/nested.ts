@@ -16,7 +16,7 @@ import {
 } from './windows';
 
 /** Makes `winner` remember the losers, and whatever was dropped for them. */
-export function dropInFavourOf(
+function dropInFavourOf(
   winner: CountedRun,
   losers: readonly CountedRun[],
   reason: DropReason,
@@ -43,19 +43,27 @@ function reasonToDrop(run: CountedRun, parts: CountedRun[]): DropReason | null {
     : null;
 }
 
-/** Settles runs that lie inside one another, and marks those that still overlap. Both lists are sorted by start. */
-export function resolveNested(runs: CountedRun[]): CountedRun[] {
+/** Settles runs that lie inside one another, and marks those that still overlap. The runs given back are sorted by start, and none is left out. */
+export function resolveNested(
+  runs: CountedRun[],
+  leftOut: readonly CountedRun[],
+): CountedRun[] {
   const contested = overlappingIndexes(runs).sort(
     (a, b) => windowMs(runs[a]!) - windowMs(runs[b]!) || a - b,
   );
-  if (contested.length === 0) {
+  if (contested.length === 0 && leftOut.length === 0) {
     return runs;
   }
   const kept = new Set<CountedRun>();
-  const gone = new Set<CountedRun>();
+  const gone = new Set(leftOut);
 
   for (const index of contested) {
     const run = runs[index]!;
+    // A left-out run has no parts, but is still one: its distance must not return in a longer recording.
+    if (gone.has(run)) {
+      kept.add(run);
+      continue;
+    }
     // A part is no longer than the run, so it cannot start much before it.
     const earliestStart = run.start - windowMs(run) * (1 - MOST_OF);
     let at = index;
@@ -75,16 +83,17 @@ export function resolveNested(runs: CountedRun[]): CountedRun[] {
       parts.forEach(part => dropInFavourOf(part, [run], reason));
     } else {
       kept.add(run);
-      for (const part of parts) {
+      const losers = parts.filter(part => !gone.has(part));
+      for (const part of losers) {
         kept.delete(part);
         gone.add(part);
       }
-      if (parts.length > 0) {
-        dropInFavourOf(run, parts, 'part');
+      if (losers.length > 0) {
+        dropInFavourOf(run, losers, 'part');
       }
     }
   }
-  const survivors = sortByStart([...kept]);
+  const survivors = sortByStart([...kept].filter(run => !gone.has(run)));
   for (const index of overlappingIndexes(survivors)) {
     survivors[index]!.overlaps = true;
   }

@@ -33,8 +33,6 @@ test.each([BERLIN, zoneNamed('UTC')])(
       status: 'behind',
       expectedM: 500_000,
       differenceM: -200_000,
-      totalDays: 365,
-      daysLeft: 183,
       progress: 0.3,
     });
     expect(plan.neededPerWeekM / 1000).toBeCloseTo(26.85, 2);
@@ -52,18 +50,14 @@ test.each([
       neededPerWeekM: 70_000,
     },
   ],
-  ['2027-03-21T00:00', 0, {status: 'ahead', daysUntilStart: 0, daysLeft: 10}],
+  ['2027-03-21T00:00', 0, {status: 'ahead', daysUntilStart: 0}],
   ['2027-03-29T00:00', 80, {status: 'ahead', differenceM: 0}],
   ['2027-03-29T00:00', 79.999, {status: 'behind', differenceM: -1}],
-  [
-    '2027-03-30T23:59',
-    90,
-    {status: 'behind', daysLeft: 1, neededPerWeekM: 70_000},
-  ],
+  ['2027-03-30T23:59', 90, {status: 'behind', neededPerWeekM: 70_000}],
   [
     '2027-03-31T00:00',
     90,
-    {status: 'missed', leftM: 10_000, daysLeft: 0, neededPerWeekM: null},
+    {status: 'missed', leftM: 10_000, neededPerWeekM: null},
   ],
   [
     '2027-03-22T00:00',

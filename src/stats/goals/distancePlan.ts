@@ -1,6 +1,6 @@
 import type {CountedRun} from '../../models/history';
 import type {DistanceGoal} from '../../models/stored';
-import type {Moment} from '../../models/time';
+import type {DayRange, Moment} from '../../models/time';
 import {DAY_MS, dayOfIso, daysIn} from '../calendar';
 import {millimetres} from '../pace';
 import {totalsIn} from '../totals';
@@ -19,14 +19,16 @@ export interface DistancePlan {
   differenceM: number;
   /** Null once the goal is achieved or missed. */
   neededPerWeekM: number | null;
-  totalDays: number;
   /** 0 from the first day on. */
   daysUntilStart: number;
-  /** The goal's days that are not over yet, today included. */
-  daysLeft: number;
   /** From 0 to 1. */
   progress: number;
 }
+
+export const goalRange = (goal: DistanceGoal): DayRange => ({
+  first: dayOfIso(goal.startDate),
+  last: dayOfIso(goal.endDate),
+});
 
 /** Takes runs in the order of `History.runs`. */
 export function distancePlan(
@@ -34,7 +36,7 @@ export function distancePlan(
   runs: readonly CountedRun[],
   now: Moment,
 ): DistancePlan {
-  const range = {first: dayOfIso(goal.startDate), last: dayOfIso(goal.endDate)};
+  const range = goalRange(goal);
   const totalDays = daysIn(range);
   const targetM = goal.targetKm * 1000;
   const doneM = totalsIn(runs, range).distanceM;
@@ -70,9 +72,7 @@ export function distancePlan(
     neededPerWeekM: isOver
       ? null
       : (leftM * 7) / Math.max(totalDays - elapsedDays, 1),
-    totalDays,
     daysUntilStart: Math.max(0, range.first - now.today),
-    daysLeft: totalDays - Math.floor(elapsedDays),
     progress: status === 'achieved' ? 1 : shareOf(doneM, targetM),
   };
 }

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {RoundButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {IconBadge} from '../../../components/Icon';
+import {Note} from '../../../components/Notice';
 import {Bar} from '../../../components/Progress';
 import {Row} from '../../../components/Row';
 import {useBests} from '../../../hooks/bests';
@@ -15,6 +16,7 @@ import {aloud} from '../../../i18n/phrases';
 import {useTexts} from '../../../i18n/texts';
 import type {CountedRun} from '../../../models/history';
 import {autoGoalsOf} from '../../../stats/goals/autoGoals';
+import {RetryButton} from '../../shared/Notices';
 
 const GLYPHS = {totalKm: Globe, longestRun: Route, fastestTime: Timer};
 
@@ -55,6 +57,12 @@ export function AutoGoalsCard({runs}: {runs: readonly CountedRun[]}) {
           </View>
         );
       })}
+      {status === 'incomplete' ? (
+        <>
+          <Note warning text={t('goals.auto.incomplete')} />
+          <RetryButton />
+        </>
+      ) : null}
     </Card>
   );
 }

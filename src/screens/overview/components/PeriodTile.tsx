@@ -7,14 +7,20 @@ import {TileTitle} from '../../../components/TileTitle';
 import {TotalsBlock} from '../../../components/TotalsBlock';
 import {useOpen} from '../../../hooks/navigation';
 import type {Figures} from '../../../hooks/reading';
-import {aloud, changeText, sentence, spokenTotals} from '../../../i18n/phrases';
+import {
+  aloud,
+  changeText,
+  countsSince,
+  sentence,
+  spokenTotals,
+} from '../../../i18n/phrases';
 import {useTexts, type Texts} from '../../../i18n/texts';
 import type {Metric} from '../../../models/history';
 import {periodOf} from '../../../stats/calendar';
 import {changeOf} from '../../../stats/comparison';
 import type {ComparedPeriod} from '../../../stats/periods';
+import {isFullyShared} from '../../../stats/sharedDays';
 import {METRICS} from '../../../stats/totals';
-import {countsSince, isFullyShared} from './sharedDates';
 
 interface Props {
   period: ComparedPeriod;

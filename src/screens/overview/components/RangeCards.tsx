@@ -4,10 +4,10 @@ import {extent} from '../../../components/charts/axes';
 import {TotalsRow} from '../../../components/TotalsRow';
 import {useOpen} from '../../../hooks/navigation';
 import type {Figures} from '../../../hooks/reading';
+import {countsSince} from '../../../i18n/phrases';
 import {useTexts} from '../../../i18n/texts';
 import {daysIn} from '../../../stats/calendar';
 import {LifetimeRow} from '../../shared/LifetimeRow';
-import {countsSince} from './sharedDates';
 
 export function RecentCard({
   figures: {periods, sharedSince},

@@ -18,19 +18,19 @@ import {paceScatter} from './paceScatter';
 const RANGES = ['all', 'year', 'last365'] as const;
 const PLACES = ['any', 'outdoor', 'indoor'] as const;
 
-export function PaceCard({figures: {history, now}}: {figures: Figures}) {
+export function PaceCard({figures}: {figures: Figures}) {
   const texts = useTexts();
   const {t} = texts;
   const palette = usePalette();
   const open = useOpen();
-  const {runs} = history;
+  const {runs} = figures.history;
   const [range, setRange] = useState<PaceFilter['range']>('all');
   const [chosenPlace, setPlace] = useState<PaceFilter['place']>('any');
   const hasBothPlaces = useMemo(() => hasIndoorAndOutdoor(runs), [runs]);
   const place = hasBothPlaces ? chosenPlace : 'any';
   const bands = useMemo(
-    () => filteredBands(runs, {range, place}, now.today),
-    [runs, range, place, now],
+    () => filteredBands(figures, {range, place}),
+    [figures, range, place],
   );
   const plot = useMemo(
     () => paceScatter(bands, open.run, texts, palette),

@@ -2,10 +2,10 @@ import {Text} from 'react-native-svg';
 import {frameOf} from '../../../components/charts/geometry';
 import {periodChart} from '../../../components/charts/periodChart';
 import {PlotShapes} from '../../../components/charts/Plot';
-import {energyNote} from '../../../i18n/phrases';
+import {countsSince, energyNote, inline} from '../../../i18n/phrases';
 import {useTexts} from '../../../i18n/texts';
 import type {CountedRun} from '../../../models/history';
-import type {DayRange} from '../../../models/time';
+import type {Day, DayRange} from '../../../models/time';
 import {isoOfDay} from '../../../stats/calendar';
 import {totalsIn} from '../../../stats/totals';
 import {usePalette} from '../../../themes/palette';
@@ -16,9 +16,11 @@ const HEADROOM = 1.12;
 export function PeriodPoster({
   runs,
   range,
+  sharedSince,
 }: {
   runs: readonly CountedRun[];
   range: DayRange;
+  sharedSince: Day | null;
 }) {
   const texts = useTexts();
   const {t, format} = texts;
@@ -40,7 +42,10 @@ export function PeriodPoster({
   return (
     <Poster
       fileName={`runs-${isoOfDay(range.first)}.png`}
-      title={format.period(range)}
+      title={inline(
+        format.period(range),
+        countsSince(texts, range, sharedSince),
+      )}
       of={totals}
       footnote={energyNote(texts, totals)}
       lead={{
