@@ -1,6 +1,9 @@
+import fc from 'fast-check';
 import {MINUTE, aRun, at, counted, momentOf} from '../../testing/builders';
-import {isoOfDay} from './calendar';
+import {isoOfDay, periodOf} from './calendar';
 import {milestonesOf} from './milestones';
+import {stepAt} from './milestoneSteps';
+import {totalsIn, totalsOf} from './totals';
 
 const DAY = 24 * 60 * MINUTE;
 const milestonesAt = (now, workouts) =>
@@ -92,4 +95,58 @@ test('a kind whose steps are all reached has no next one', () => {
   );
   expect(kinds).toHaveLength(6);
   expect(kinds).not.toContain('runOverKm');
+});
+
+test('each step is reached by the first run after which the plain figure has got there', () => {
+  const inPeriod = unit => runs =>
+    totalsIn(runs, periodOf(unit, runs.at(-1).day)).distanceM;
+  const longest = runs => Math.max(...runs.map(run => run.distanceM));
+  const amounts = {
+    runCount: runs => runs.length,
+    runOverKm: longest,
+    raceDistanceKm: longest,
+    totalKm: runs => totalsOf(runs).distanceM,
+    weekKm: inPeriod('week'),
+    monthKm: inPeriod('month'),
+    yearKm: inPeriod('year'),
+    weekStreak: runs => {
+      let weeks = 0;
+      while (
+        totalsIn(runs, periodOf('week', runs.at(-1).day, -weeks)).runs > 0
+      ) {
+        weeks++;
+      }
+      return weeks;
+    },
+  };
+  const gapsAndKm = fc.array(
+    fc.tuple(
+      fc.constantFrom(1, 1, 2, 3, 6, 9),
+      fc.constantFrom(0, 3, 5, 10, 12.5, 25, 43),
+    ),
+    {maxLength: 120, size: 'max'},
+  );
+  fc.assert(
+    fc.property(gapsAndKm, plan => {
+      let start = at('2026-10-01T12:00');
+      const workouts = plan.map(([days, km]) =>
+        aRun((start += days * DAY), km, 200),
+      );
+      const runs = counted(workouts);
+      for (const [kind, amountOf] of Object.entries(amounts)) {
+        const expected = [];
+        runs.forEach((run, index) => {
+          while (
+            amountOf(runs.slice(0, index + 1)) >=
+            stepAt(kind, expected.length).needs
+          ) {
+            expected.push(run.id);
+          }
+        });
+        expect(steps(workouts, kind).map(step => step.run.id)).toEqual(
+          expected,
+        );
+      }
+    }),
+  );
 });

@@ -61,52 +61,58 @@ export function milestonesOf(
   const year = tallyOf('yearKm');
   const streak = tallyOf('weekStreak');
   const tallies = [count, over, race, total, week, month, year, streak];
-  let weekEnd = -Infinity;
-  let monthEnd = -Infinity;
-  let yearEnd = -Infinity;
+  // A period's sum is the total less what the total was when the period began.
+  let totalM = 0;
+  let [beforeWeekM, beforeMonthM, beforeYearM] = [0, 0, 0];
+  let [weekEnd, monthEnd, yearEnd] = [-Infinity, -Infinity, -Infinity];
 
   function enterDay(day: Day) {
     if (day > weekEnd) {
       streak.amount = day > weekEnd + 7 ? 0 : streak.amount;
       weekEnd = periodOf('week', day).last;
-      week.amount = 0;
+      beforeWeekM = totalM;
     }
     if (day > monthEnd) {
       monthEnd = periodOf('month', day).last;
-      month.amount = 0;
+      beforeMonthM = totalM;
     }
     if (day > yearEnd) {
       yearEnd = periodOf('year', day).last;
-      year.amount = 0;
+      beforeYearM = totalM;
     }
   }
 
-  // No distance step can be reached before the total has grown to this.
+  function tallyUp(runCount: number) {
+    count.amount = runCount;
+    race.amount = over.amount;
+    total.amount = totalM;
+    week.amount = totalM - beforeWeekM;
+    month.amount = totalM - beforeMonthM;
+    year.amount = totalM - beforeYearM;
+  }
+
+  // Until the total or the count has grown to these, only a longest run or a streak can reach a step.
   let quietUntilM = 0;
-  for (let i = 0; i < runs.length; i++) {
+  let quietUntilCount = 0;
+  let longestM = 0;
+  for (let i = 0, runCount = runs.length; i < runCount; i++) {
     const run = runs[i]!;
     const {day, distanceM} = run;
-    const startsWeek = day > weekEnd;
-    const isLongest = distanceM > over.amount;
-    if (startsWeek || day > monthEnd) {
+    if (day > weekEnd || day > monthEnd) {
+      const startsWeek = day > weekEnd;
       enterDay(day);
-      streak.amount += startsWeek ? 1 : 0;
+      if (startsWeek && ++streak.amount >= streak.step.needs) {
+        quietUntilCount = 0;
+      }
     }
-    if (isLongest) {
-      over.amount = race.amount = distanceM;
+    if (distanceM > longestM) {
+      over.amount = longestM = distanceM;
+      quietUntilCount = 0;
     }
-    count.amount++;
-    total.amount += distanceM;
-    week.amount += distanceM;
-    month.amount += distanceM;
-    year.amount += distanceM;
+    totalM += distanceM;
 
-    if (
-      isLongest ||
-      total.amount >= quietUntilM ||
-      count.amount >= count.step.needs ||
-      streak.amount >= streak.step.needs
-    ) {
+    if (totalM >= quietUntilM || i + 1 >= quietUntilCount) {
+      tallyUp(i + 1);
       for (let k = 0; k < tallies.length; k++) {
         const tally = tallies[k]!;
         while (tally.amount >= tally.step.needs) {
@@ -115,18 +121,20 @@ export function milestonesOf(
           tally.step = stepAt(kind, index + 1);
         }
       }
-      const nearestM = Math.min(
-        total.step.needs - total.amount,
-        week.step.needs - week.amount,
-        month.step.needs - month.amount,
-        year.step.needs - year.amount,
-      );
+      quietUntilCount = count.step.needs;
       // A metre early, to be safe from float noise.
-      quietUntilM = total.amount + nearestM - 1;
+      quietUntilM =
+        Math.min(
+          total.step.needs,
+          beforeWeekM + week.step.needs,
+          beforeMonthM + month.step.needs,
+          beforeYearM + year.step.needs,
+        ) - 1;
     }
   }
 
   enterDay(today);
+  tallyUp(runs.length);
   const next = tallies
     .filter(({step}) => step.value < Infinity)
     .map(({step, amount}) => nextUp(step, amount))

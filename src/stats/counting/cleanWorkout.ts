@@ -15,17 +15,16 @@ export const finite = (value: number | null) =>
   Number.isFinite(value) ? value : null;
 
 /** The length of the time that a workout is taken to occupy, from its start. */
-export function windowMsOf(workout: Run): number {
-  const elapsedMs = workout.end - workout.start;
-  const activeSec = positive(workout.durationSec);
-  if (activeSec === null) {
-    // Never empty, so that a workout of no length still overlaps its copy.
-    return positive(elapsedMs) ?? 1;
+export function windowMsOf({start, end, durationSec}: Run): number {
+  const elapsedMs = end - start;
+  if (durationSec > 0 && durationSec < LARGEST_VALUE) {
+    const activeMs = durationSec * 1000;
+    return elapsedMs >= activeMs && elapsedMs <= 2 * activeMs
+      ? elapsedMs
+      : activeMs;
   }
-  const activeMs = activeSec * 1000;
-  return elapsedMs >= activeMs && elapsedMs <= 2 * activeMs
-    ? elapsedMs
-    : activeMs;
+  // Never empty, so that a workout of no length still overlaps its copy.
+  return positive(elapsedMs) ?? 1;
 }
 
 /** A workout with usable numbers and its local day, as it would count by itself. */

@@ -54,9 +54,9 @@ export function mergeCopies(
   let startBefore = 0;
   let windowBeforeMs = 0;
   for (let i = 0, count = workouts.length; i <= count; i++) {
-    const workout = workouts[i];
-    const start = workout ? workout.start : Infinity;
-    const windowMs = workout ? windowMsOf(workout) : 0;
+    // One turn past the end, to close the last batch.
+    const start = i < count ? workouts[i]!.start : Infinity;
+    const windowMs = i < count ? windowMsOf(workouts[i]!) : 0;
     if (start <= batchEnd) {
       isOneChain &&= areCopies(windowBeforeMs, windowMs, start - startBefore);
     } else if (i > 0) {

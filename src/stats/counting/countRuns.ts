@@ -9,6 +9,20 @@ import {sortByStart} from './windows';
 // A start before 1900 is damage, and has no place on the calendar.
 const EARLIEST_START = Date.UTC(1900, 0, 1);
 
+function startedInOrder(
+  workouts: readonly Run[],
+  now: Instant,
+): readonly Run[] {
+  let latest = EARLIEST_START;
+  // The store's own list is usually right as it is.
+  const isInOrder = workouts.every(({start}) => latest <= (latest = start));
+  return isInOrder && latest <= now
+    ? workouts
+    : sortByStart(
+        workouts.filter(({start}) => start >= EARLIEST_START && start <= now),
+      );
+}
+
 /** From the store's workouts to the runs that every figure is built on. */
 export function countRuns(
   workouts: readonly Run[],
@@ -16,22 +30,8 @@ export function countRuns(
   zone: Zone,
   leftOutIds: readonly string[] = [],
 ): History {
-  const started: Run[] = [];
-  let inOrder = true;
-  for (
-    let i = 0, count = workouts.length, latest = EARLIEST_START;
-    i < count;
-    i++
-  ) {
-    const workout = workouts[i]!;
-    const {start} = workout;
-    if (start <= now && start >= EARLIEST_START) {
-      started.push(workout);
-      inOrder &&= start >= latest;
-      latest = start;
-    }
-  }
-  const merged = mergeCopies(inOrder ? started : sortByStart(started), zone);
+  const started = startedInOrder(workouts, now);
+  const merged = mergeCopies(started, zone);
   const leftOut = findLeftOut(merged, leftOutIds);
   return {
     workoutCount: started.length,

@@ -15,21 +15,16 @@ import {
   windowMs,
 } from './windows';
 
-/** Makes `winner` remember the losers, and whatever was dropped for them. */
-function dropInFavourOf(
-  winner: CountedRun,
+/** The losers, and whatever was dropped for them, each once. */
+function droppedFor(
   losers: readonly CountedRun[],
   reason: DropReason,
-) {
-  const dropped = new Map<Run, DroppedWorkout>();
-  winner.dropped.forEach(entry => dropped.set(entry.workout, entry));
-  for (const loser of losers) {
-    dropped.set(loser, {workout: loser, reason});
-    loser.dropped.forEach(({workout}) =>
-      dropped.set(workout, {workout, reason}),
-    );
-  }
-  winner.dropped = [...dropped.values()];
+): DroppedWorkout[] {
+  const workouts = losers.flatMap((loser): Run[] => [
+    loser,
+    ...loser.dropped.map(({workout}) => workout),
+  ]);
+  return [...new Set(workouts)].map(workout => ({workout, reason}));
 }
 
 function reasonToDrop(run: CountedRun, parts: CountedRun[]): DropReason | null {
@@ -80,7 +75,10 @@ export function resolveNested(
     const reason = parts.length > 0 ? reasonToDrop(run, parts) : null;
     if (reason) {
       gone.add(run);
-      parts.forEach(part => dropInFavourOf(part, [run], reason));
+      const dropped = droppedFor([run], reason);
+      for (const part of parts) {
+        part.dropped = part.dropped.concat(dropped);
+      }
     } else {
       kept.add(run);
       const losers = parts.filter(part => !gone.has(part));
@@ -89,7 +87,7 @@ export function resolveNested(
         gone.add(part);
       }
       if (losers.length > 0) {
-        dropInFavourOf(run, losers, 'part');
+        run.dropped = run.dropped.concat(droppedFor(losers, 'part'));
       }
     }
   }
