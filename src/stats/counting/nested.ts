@@ -7,13 +7,7 @@ import type {
 import {isTooSlow} from '../pace';
 import {totalsOf} from '../totals';
 import {holdsMostOf} from './bestCopy';
-import {
-  liesMostlyIn,
-  MOST_OF,
-  overlappingIndexes,
-  sortByStart,
-  windowMs,
-} from './windows';
+import {liesMostlyIn, MOST_OF, overlappingIndexes, windowMs} from './windows';
 
 /** The losers, and whatever was dropped for them, each once. */
 function droppedFor(
@@ -38,40 +32,55 @@ function reasonToDrop(run: CountedRun, parts: CountedRun[]): DropReason | null {
     : null;
 }
 
+const shorterFirst = (a: CountedRun, b: CountedRun) =>
+  windowMs(a) - windowMs(b) || a.start - b.start;
+
+/** The shorter runs that lie mostly within the one at `index`. */
+function runsWithin(runs: readonly CountedRun[], index: number): CountedRun[] {
+  const run = runs[index]!;
+  // They are no longer than the run, so they cannot start much before it.
+  const earliestStart = run.start - windowMs(run) * (1 - MOST_OF);
+  let at = index;
+  while (at > 0 && runs[at - 1]!.start >= earliestStart) {
+    at--;
+  }
+  const within: CountedRun[] = [];
+  for (; at < runs.length && runs[at]!.start < run.windowEnd; at++) {
+    if (
+      at !== index &&
+      liesMostlyIn(runs[at]!, run) &&
+      shorterFirst(runs[at]!, run) < 0
+    ) {
+      within.push(runs[at]!);
+    }
+  }
+  return within;
+}
+
 /** Settles runs that lie inside one another, and marks those that still overlap. The runs given back are sorted by start, and none is left out. */
 export function resolveNested(
   runs: CountedRun[],
   leftOut: readonly CountedRun[],
 ): CountedRun[] {
-  const contested = overlappingIndexes(runs).sort(
-    (a, b) => windowMs(runs[a]!) - windowMs(runs[b]!) || a - b,
-  );
+  const contested = overlappingIndexes(runs);
   if (contested.length === 0 && leftOut.length === 0) {
     return runs;
   }
-  const kept = new Set<CountedRun>();
-  const gone = new Set(leftOut);
-
+  const isLeftOut = new Set(leftOut);
+  const gone = new Set<CountedRun>();
+  const hosts: {run: CountedRun; within: CountedRun[]}[] = [];
   for (const index of contested) {
-    const run = runs[index]!;
+    const within = runsWithin(runs, index);
     // A left-out run has no parts, but is still one: its distance must not return in a longer recording.
-    if (gone.has(run)) {
-      kept.add(run);
-      continue;
+    if (within.length > 0 && !isLeftOut.has(runs[index]!)) {
+      hosts.push({run: runs[index]!, within});
     }
-    // A part is no longer than the run, so it cannot start much before it.
-    const earliestStart = run.start - windowMs(run) * (1 - MOST_OF);
-    let at = index;
-    while (at > 0 && runs[at - 1]!.start >= earliestStart) {
-      at--;
-    }
-    const parts: CountedRun[] = [];
-    for (; at < runs.length && runs[at]!.start < run.windowEnd; at++) {
-      if (kept.has(runs[at]!) && liesMostlyIn(runs[at]!, run)) {
-        parts.push(runs[at]!);
-      }
-    }
+  }
 
+  for (const {run, within} of hosts.sort((a, b) =>
+    shorterFirst(a.run, b.run),
+  )) {
+    const parts = within.filter(part => !gone.has(part));
     const reason = parts.length > 0 ? reasonToDrop(run, parts) : null;
     if (reason) {
       gone.add(run);
@@ -80,20 +89,15 @@ export function resolveNested(
         part.dropped = part.dropped.concat(dropped);
       }
     } else {
-      kept.add(run);
-      const losers = parts.filter(part => !gone.has(part));
-      for (const part of losers) {
-        kept.delete(part);
-        gone.add(part);
-      }
-      if (losers.length > 0) {
-        run.dropped = run.dropped.concat(droppedFor(losers, 'part'));
-      }
+      const losers = parts.filter(part => !isLeftOut.has(part));
+      losers.forEach(part => gone.add(part));
+      run.dropped = run.dropped.concat(droppedFor(losers, 'part'));
     }
   }
-  const survivors = sortByStart([...kept].filter(run => !gone.has(run)));
-  for (const index of overlappingIndexes(survivors)) {
-    survivors[index]!.overlaps = true;
+
+  const counted = runs.filter(run => !gone.has(run) && !isLeftOut.has(run));
+  for (const index of overlappingIndexes(counted)) {
+    counted[index]!.overlaps = true;
   }
-  return runs.filter(run => !gone.has(run));
+  return counted;
 }
