@@ -179,6 +179,20 @@ test.describe('goals', () => {
     await expect(phone.text('No goals yet')).toBeVisible();
   });
 
+  test('a swipe with the mouse does not end as a tap', async ({
+    phone,
+    page,
+  }) => {
+    await addRace(phone, 'City run');
+    const {y} = await phone.tile('City run').boundingBox();
+    await page.mouse.move(330, y + 40);
+    await page.mouse.down();
+    await page.mouse.move(120, y + 40, {steps: 10});
+    await page.mouse.up();
+    await expect(phone.button('Edit')).toBeVisible();
+    await expect(phone.button('Save')).toHaveCount(0);
+  });
+
   test('a goal can be deleted without swiping', async ({phone, page}) => {
     await addRace(phone, 'City run');
     await phone.tap('City run');

@@ -29,12 +29,12 @@ export function GoalsScreen() {
     ({distance, races}) => [
       ...distance.map(goal => (
         <SwipeableGoal key={goal.id} goalId={goal.id} form="DistanceGoal">
-          <DistanceGoalTile goal={goal} />
+          {onPress => <DistanceGoalTile goal={goal} onPress={onPress} />}
         </SwipeableGoal>
       )),
       ...races.map(goal => (
         <SwipeableGoal key={goal.id} goalId={goal.id} form="RaceGoal">
-          <RaceGoalTile goal={goal} />
+          {onPress => <RaceGoalTile goal={goal} onPress={onPress} />}
         </SwipeableGoal>
       )),
     ],

@@ -6,7 +6,6 @@ import {Icon, type Glyph} from '../../components/Icon';
 import {Ring} from '../../components/Progress';
 import {Caption, Text, type Tone} from '../../components/Text';
 import {Tile} from '../../components/Tile';
-import {useStack} from '../../hooks/navigation';
 import {useAccess, useFigures} from '../../hooks/reading';
 import {useCalendar} from '../../hooks/runtime';
 import {
@@ -71,8 +70,13 @@ function GoalTile({title, glyph, progress, tone, linesIn, onPress}: Props) {
   );
 }
 
-export function DistanceGoalTile({goal}: {goal: DistanceGoal}) {
-  const stack = useStack();
+export function DistanceGoalTile({
+  goal,
+  onPress,
+}: {
+  goal: DistanceGoal;
+  onPress: () => void;
+}) {
   const figures = useFigures();
   const isReadable = useAccess() === 'readable';
   const plan =
@@ -104,13 +108,18 @@ export function DistanceGoalTile({goal}: {goal: DistanceGoal}) {
       progress={plan?.progress ?? 0}
       tone={plan && isWhole ? TONES[plan.status] : 'muted'}
       linesIn={linesIn}
-      onPress={() => stack.navigate('DistanceGoal', {goalId: goal.id})}
+      onPress={onPress}
     />
   );
 }
 
-export function RaceGoalTile({goal}: {goal: RaceGoal}) {
-  const stack = useStack();
+export function RaceGoalTile({
+  goal,
+  onPress,
+}: {
+  goal: RaceGoal;
+  onPress: () => void;
+}) {
   const {status, daysLeft, progress, targetPaceSecPerKm} = raceStatus(
     goal,
     useCalendar(),
@@ -137,7 +146,7 @@ export function RaceGoalTile({goal}: {goal: RaceGoal}) {
       progress={progress}
       tone={status === 'past' ? 'muted' : 'accent'}
       linesIn={linesIn}
-      onPress={() => stack.navigate('RaceGoal', {goalId: goal.id})}
+      onPress={onPress}
     />
   );
 }

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import {useState, type PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -13,20 +13,16 @@ import {useGoalDeletion} from './useGoalDeletion';
 interface Props {
   goalId: string;
   form: 'DistanceGoal' | 'RaceGoal';
+  children: (onPress: () => void) => ReactNode;
 }
 
-const styles = StyleSheet.create({untouchable: {pointerEvents: 'none'}});
-
 /** A swipe offers edit and delete. A tap opens the form, which has both too. */
-export function SwipeableGoal({
-  goalId,
-  form,
-  children,
-}: PropsWithChildren<Props>) {
+export function SwipeableGoal({goalId, form, children}: Props) {
   const {t} = useTexts();
   const stack = useStack();
   const {ask, question} = useGoalDeletion(goalId);
   const [isOpen, setOpen] = useState(false);
+  const edit = () => stack.navigate(form, {goalId});
 
   const actions = (
     _progress: unknown,
@@ -41,7 +37,7 @@ export function SwipeableGoal({
             glyph={Pencil}
             onPress={() => {
               close();
-              stack.navigate(form, {goalId});
+              edit();
             }}
           />
           <RoundButton
@@ -63,7 +59,7 @@ export function SwipeableGoal({
         onSwipeableOpenStartDrag={() => setOpen(true)}
         onSwipeableClose={() => setOpen(false)}>
         {/* A swipe must not end as a tap on the goal. */}
-        <View style={isOpen ? styles.untouchable : null}>{children}</View>
+        {children(() => !isOpen && edit())}
       </Swipeable>
       {question}
     </>
