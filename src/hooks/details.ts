@@ -1,5 +1,5 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {useMemo} from 'react';
 import type {BodyKind} from '../models/health';
 import type {CountedRun} from '../models/history';
 import {bodyFigures} from '../stats/body';
@@ -15,6 +15,10 @@ import {useAppState} from './saved';
 
 // Routes are large, so they are dropped soon after their screen closes.
 const KEPT_MS = 10_000;
+
+// Several cards ask for the same run. Weakly held, so the results go with their query.
+const trackOf = weakMapMemoize(cleanRoute);
+const spansOf = weakMapMemoize(heartSpansOf);
 
 function useHealthQuery<T>(
   queryKey: readonly string[],
@@ -34,7 +38,7 @@ export function useTrack(run: CountedRun) {
   const {data, isError} = useHealthQuery(queryKeys.route(run.id), () =>
     health.getRoute(run.id),
   );
-  const value = useMemo(() => data && cleanRoute(run, data), [run, data]);
+  const value = data && trackOf(run, data);
   return {value, failed: isError};
 }
 
@@ -43,7 +47,7 @@ export function useHeartSpans(run: CountedRun) {
   const {data, isError} = useHealthQuery(queryKeys.heartRate(run.id), () =>
     health.getHeartRate(run.id),
   );
-  const value = useMemo(() => data && heartSpansOf(run, data), [run, data]);
+  const value = data && spansOf(run, data);
   return {value, failed: isError};
 }
 
