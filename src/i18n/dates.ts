@@ -14,13 +14,13 @@ dayjs.extend(utc);
 export type DateStyle = keyof typeof en.units.dates;
 
 export function dateFormats(language: Language, t: TFunction) {
-  const patterns = t('units.dates', {returnObjects: true});
+  const patternOf = (style: DateStyle) => t(`units.dates.${style}`);
   const clock = language === 'de' || uses24HourClock() ? 'HH:mm' : 'h:mm A';
   // Wall times are written as UTC, which no engine's idea of the zone can shift.
   const write = (wall: WallTime, pattern: string) =>
     dayjs.utc(wall).locale(language).format(pattern);
   const date = (day: Day, style: DateStyle = 'date') =>
-    write(day * DAY_MS, patterns[style]);
+    write(day * DAY_MS, patternOf(style));
 
   /** "4 – 10 Jan 2027": what both ends share is said once. */
   function range({first, last}: DayRange): string {
@@ -41,7 +41,7 @@ export function dateFormats(language: Language, t: TFunction) {
     range,
     time: (wall: WallTime) => write(wall, clock),
     dateTime: (wall: WallTime, style: DateStyle = 'weekdayDate') =>
-      write(wall, `${patterns[style]}, ${clock}`),
+      write(wall, `${patternOf(style)}, ${clock}`),
     /** A month or a year by its name, and any other range by its dates. */
     period(days: DayRange): string {
       const unit = unitOfRange(days);

@@ -67,13 +67,8 @@ export function quantityFormats(
       .join(' ');
   }
 
-  // Looked up once, as a list formats hundreds of figures.
-  const patterns = t(aloud ? 'units.spoken' : 'units', {
-    returnObjects: true,
-    skipInterpolation: true,
-  });
   const withUnit = (unit: Unit, value: string) =>
-    patterns[unit].replace('{{value}}', value);
+    t(`units.${aloud ? 'spoken.' : ''}${unit}`, {value});
   const kmNumber = (metres: number, decimals = 2) =>
     number(cutToKm(metres, decimals), decimals);
   const km = (metres: number, decimals = 2) =>

@@ -7,6 +7,7 @@ import {dateFormats, type DateFormats} from './dates';
 import {de} from './de';
 import {en} from './en';
 import {quantityFormats, type QuantityFormats} from './quantities';
+import {remembering} from './translator';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -28,12 +29,10 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: {en: {translation: en}, de: {translation: de}},
   initAsync: false,
-  // React never reads text as markup.
-  interpolation: {escapeValue: false},
 });
 
 function textsIn(language: Language): Texts {
-  const t = i18n.getFixedT(language);
+  const t = remembering(i18n.getFixedT(language));
   const dates = dateFormats(language, t);
   return {
     language,
