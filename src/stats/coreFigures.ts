@@ -1,7 +1,7 @@
 import type {Run} from '../models/health';
 import type {History} from '../models/history';
 import type {Moment} from '../models/time';
-import {countRuns} from './counting/countRuns';
+import {countRuns, mergeWorkouts} from './counting/countRuns';
 import {milestonesOf, type MilestoneFigures} from './milestones';
 import {paceByDistance, type DistanceBand} from './paceBands';
 import {periodFigures, type PeriodFigures} from './periods';
@@ -19,8 +19,9 @@ export function coreFigures(
   workouts: readonly Run[],
   now: Moment,
   leftOut: readonly string[] = [],
+  merge = mergeWorkouts,
 ): CoreFigures {
-  const history = countRuns(workouts, now.instant, now.zone, leftOut);
+  const history = countRuns(workouts, now.instant, now.zone, leftOut, merge);
   return {
     now,
     history,

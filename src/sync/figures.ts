@@ -2,6 +2,7 @@ import {lruMemoize} from '@reduxjs/toolkit';
 import type {Day, Moment} from '../models/time';
 import {localDayOf} from '../stats/calendar';
 import {coreFigures, type CoreFigures} from '../stats/coreFigures';
+import {mergeWorkouts} from '../stats/counting/countRuns';
 import type {Reading} from './reading';
 
 export interface Figures extends CoreFigures {
@@ -14,8 +15,9 @@ export interface Figures extends CoreFigures {
  * `calendar` is the last change of day or zone, which counts even if no read has
  * succeeded since.
  */
-export const createFigureSource = () =>
-  lruMemoize(
+export function createFigureSource() {
+  const merge = lruMemoize(mergeWorkouts);
+  return lruMemoize(
     (
       reading: Reading,
       calendar: Moment,
@@ -24,12 +26,13 @@ export const createFigureSource = () =>
       const {readAt, sharedSince, workouts} = reading;
       const now = isSameDayAndZone(readAt, calendar) ? readAt : calendar;
       return {
-        ...coreFigures(workouts, now, leftOut),
+        ...coreFigures(workouts, now, leftOut, merge),
         sharedSince:
           sharedSince === null ? null : localDayOf(sharedSince, now.zone),
       };
     },
   );
+}
 
 export const isSameDayAndZone = (a: Moment, b: Moment) =>
   a.today === b.today && a.zone.name === b.zone.name;

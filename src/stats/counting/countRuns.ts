@@ -4,7 +4,7 @@ import type {Zone} from '../../models/time';
 import {mergeCopies} from './copies';
 import {findLeftOut} from './leftOut';
 import {resolveNested} from './nested';
-import {sortByStart} from './windows';
+import {overlappingIndexes, sortByStart} from './windows';
 
 // A start before 1900 is damage, and has no place on the calendar.
 const EARLIEST_START = Date.UTC(1900, 0, 1);
@@ -23,21 +23,35 @@ function startedInOrder(
       );
 }
 
-/** From the store's workouts to the runs that every figure is built on. */
+/** The larger part of counting, which does not depend on what is left out. */
+export function mergeWorkouts(
+  workouts: readonly Run[],
+  now: Instant,
+  zone: Zone,
+) {
+  const started = startedInOrder(workouts, now);
+  const runs = mergeCopies(started, zone);
+  return {
+    workoutCount: started.length,
+    runs,
+    contested: overlappingIndexes(runs),
+  };
+}
+
+/** From the store's workouts to the runs that every figure is built on. `merge` may remember its result. */
 export function countRuns(
   workouts: readonly Run[],
   now: Instant,
   zone: Zone,
   leftOutIds: readonly string[] = [],
+  merge = mergeWorkouts,
 ): History {
-  const started = startedInOrder(workouts, now);
-  const merged = mergeCopies(started, zone);
-  const leftOut = findLeftOut(merged, leftOutIds);
-  return {
-    workoutCount: started.length,
-    runs: resolveNested(merged, leftOut),
-    leftOut,
-  };
+  const {workoutCount, runs: merged, contested} = merge(workouts, now, zone);
+  // Settling them writes to the contested runs.
+  const runs = merged.slice();
+  contested.forEach(index => (runs[index] = {...merged[index]!}));
+  const leftOut = findLeftOut(runs, leftOutIds);
+  return {workoutCount, runs: resolveNested(runs, contested, leftOut), leftOut};
 }
 
 /** The run that an id opens: its own, or the one its workout was dropped for. */

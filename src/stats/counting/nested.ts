@@ -60,9 +60,9 @@ function runsWithin(runs: readonly CountedRun[], index: number): CountedRun[] {
 /** Settles runs that lie inside one another, and marks those that still overlap. The runs given back are sorted by start, and none is left out. */
 export function resolveNested(
   runs: CountedRun[],
+  contested: readonly number[],
   leftOut: readonly CountedRun[],
 ): CountedRun[] {
-  const contested = overlappingIndexes(runs);
   if (contested.length === 0 && leftOut.length === 0) {
     return runs;
   }
