@@ -115,3 +115,25 @@ for (const [reducedMotion, springs] of [
     expect(await page.evaluate(() => window.sizes.size > 2)).toBe(springs);
   });
 }
+
+test('the Tab key reaches only the screen in front', async ({phone, page}) => {
+  await phone.open();
+  await phone.tab('Settings');
+  await phone.tab('Overview');
+  await phone.tap('Weight');
+  await expect(phone.chart('Body fat')).toBeVisible();
+  const reached = [];
+  for (let press = 0; press < 30; press++) {
+    await page.keyboard.press('Tab');
+    reached.push(
+      await page.evaluate(() => {
+        const focused = document.activeElement;
+        return focused.closest('[aria-hidden="true"]')
+          ? 'hidden'
+          : focused.ariaLabel;
+      }),
+    );
+  }
+  expect(reached).toContain('Back');
+  expect(reached).not.toContain('hidden');
+});

@@ -10,12 +10,14 @@ import {STORES, isStoreName} from '../stores';
 import {fontFaces} from './fonts';
 import {healthContents} from './healthContents';
 import {download} from './standIns/download';
+import {keepKeyboardInFront} from './standIns/keyboardFocus';
 import {pretendPhoneScreen} from './standIns/phoneScreen';
 
 const options = new URLSearchParams(location.search);
 const chosen = options.get('store') ?? '';
 const store = isStoreName(chosen) ? chosen : 'full';
 
+keepKeyboardInFront();
 pretendPhoneScreen(Number(options.get('textScale')) || 1);
 document.head.appendChild(document.createElement('style')).textContent =
   await fontFaces();

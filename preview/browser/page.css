@@ -21,9 +21,27 @@ body,
   scrollbar-width: none;
 }
 
-/* As on a phone, a screen behind another keeps its layout. */
-#root [style*='display: none']:has(main) {
+/* As on a phone, a tap selects no text. */
+#root {
+  user-select: none;
+}
+
+/* As on a phone, a screen is laid out by itself, and keeps its layout behind another. */
+#root main {
+  contain: strict;
+}
+
+#root div[style*='display: none'] {
   display: flex !important;
-  content-visibility: hidden;
-  pointer-events: none !important;
+}
+
+.tab {
+  position: absolute;
+  inset: 0;
+  display: flex;
+}
+
+.tab.away {
+  left: -20000px;
+  right: 20000px;
 }

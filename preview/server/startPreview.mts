@@ -69,6 +69,7 @@ export async function startPreview(data: LocalHealthData | null, port: number) {
         'react-native-linear-gradient': inPreview(
           'browser/standIns/LinearGradient.tsx',
         ),
+        'react-native-screens': inPreview('browser/standIns/screens.tsx'),
         '@react-native-community/datetimepicker': inPreview(
           'browser/standIns/DateTimePicker.tsx',
         ),

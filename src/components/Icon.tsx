@@ -1,4 +1,5 @@
 import type Flame from 'lucide-react-native/icons/flame';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {usePalette, type ColorRole} from '../themes/palette';
 
@@ -13,9 +14,13 @@ interface Props {
 const FIXED = {flexShrink: 0};
 
 /** Decoration only: the text beside it carries the meaning. */
-export function Icon({glyph: Shape, tone = 'accent', size = 20}: Props) {
+export const Icon = memo(function IconShape({
+  glyph: Shape,
+  tone = 'accent',
+  size = 20,
+}: Props) {
   return <Shape color={usePalette().roles[tone]} size={size} style={FIXED} />;
-}
+});
 
 export function IconBadge({glyph, tone}: Omit<Props, 'size'>) {
   return (

@@ -1,6 +1,13 @@
-import {useDeferredValue, type ReactNode} from 'react';
+import {startTransition, useEffect, useState, type ReactNode} from 'react';
 
-/** For what starts below the fold: it first renders after the first paint, and never holds that up. */
+/** False until the first paint is on its way. As a transition, it goes before the screens behind. */
+export function useIsLater(): boolean {
+  const [isLater, setLater] = useState(false);
+  useEffect(() => startTransition(() => setLater(true)), []);
+  return isLater;
+}
+
+/** For all but the top of a screen: it first renders after the first paint, and never holds that up. */
 export function Later({children}: {children: ReactNode}) {
-  return useDeferredValue(true, false) ? children : null;
+  return useIsLater() ? children : null;
 }

@@ -1,10 +1,15 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useTexts} from '../i18n/texts';
 import type {CountedRun} from '../models/history';
 import {Columns} from './Columns';
 import {Figure, Stat} from './Figure';
 
-export function RunFigures({run}: {run: CountedRun}) {
+export const RunFigures = memo(function RunFiguresView({
+  run,
+}: {
+  run: CountedRun;
+}) {
   const {t, format} = useTexts();
   return (
     <View className="gap-2">
@@ -25,4 +30,4 @@ export function RunFigures({run}: {run: CountedRun}) {
       </Columns>
     </View>
   );
-}
+});

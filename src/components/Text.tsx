@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 import typography from '../themes/typography.json';
 
@@ -33,7 +34,7 @@ interface Props extends Omit<TextProps, 'style'> {
   strong?: boolean;
 }
 
-export function Text({
+export const Text = memo(function StyledText({
   size = 'body',
   tone = 'text',
   strong,
@@ -53,7 +54,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 export const Caption = (props: Props) => (
   <Text size="caption" tone="muted" {...props} />

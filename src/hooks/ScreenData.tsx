@@ -1,31 +1,43 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useDeferredValue, type PropsWithChildren} from 'react';
-import {TextsContext, useLatestTexts, useTexts} from '../i18n/texts';
-import {FiguresContext, useFigures, useLatestFigures} from './reading';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useMemo,
+  type PropsWithChildren,
+} from 'react';
+import {TextsContext, useLatestTexts} from '../i18n/texts';
+import {GoalsContext} from './goals';
+import {FiguresContext, useLatestFigures} from './reading';
+import {useAppState} from './saved';
 
-/** Gives all below it the latest texts and figures. */
+function useLatest() {
+  const texts = useLatestTexts();
+  const figures = useLatestFigures();
+  const goals = useAppState(state => state.saved.goals);
+  return useMemo(() => ({texts, figures, goals}), [texts, figures, goals]);
+}
+
+// Not one of the screens' own contexts: React runs every reader below a provider that changes, even past an inner one.
+const LatestContext = createContext<ReturnType<typeof useLatest> | null>(null);
+
 export function LatestData({children}: PropsWithChildren) {
-  return (
-    <TextsContext value={useLatestTexts()}>
-      <FiguresContext value={useLatestFigures()}>{children}</FiguresContext>
-    </TextsContext>
-  );
+  return <LatestContext value={useLatest()}>{children}</LatestContext>;
 }
 
-function useWhenDue<T>(value: T, isInFront: boolean, first?: T): T {
-  const later = useDeferredValue(value, first);
-  return isInFront ? value : later;
-}
-
-/** The screen in front follows a change at once; those behind it mount and catch up between frames. */
+/** The screen in front follows a change at once; those behind it mount and catch up between frames. Never nest it. */
 export function ScreenData({children}: PropsWithChildren) {
   const isInFront = useIsFocused();
-  const isMounted = useWhenDue(true, isInFront, isInFront);
+  const latest = useContext(LatestContext);
+  const later = useDeferredValue(latest, isInFront ? undefined : null);
+  const data = isInFront ? latest : later;
   return (
-    <TextsContext value={useWhenDue(useTexts(), isInFront)}>
-      <FiguresContext value={useWhenDue(useFigures(), isInFront)}>
-        {isMounted ? children : null}
-      </FiguresContext>
-    </TextsContext>
+    data && (
+      <TextsContext value={data.texts}>
+        <FiguresContext value={data.figures}>
+          <GoalsContext value={data.goals}>{children}</GoalsContext>
+        </FiguresContext>
+      </TextsContext>
+    )
   );
 }

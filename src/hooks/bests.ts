@@ -1,12 +1,11 @@
-import {useIsFocused} from '@react-navigation/native';
-import {startTransition, useEffect, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {startTransition, useCallback, useEffect, useState} from 'react';
 import type {CountedRun} from '../models/history';
 import {useRuntime} from './runtime';
 
 /** The scan starts when a screen that shows its results comes to the front; Overview shows none. */
 export function useBests(runs: readonly CountedRun[]) {
   const {routeScan} = useRuntime();
-  const isInFront = useIsFocused();
   const [scan, setScan] = useState(routeScan.state.get);
 
   useEffect(() => {
@@ -16,12 +15,13 @@ export function useBests(runs: readonly CountedRun[]) {
     return routeScan.state.subscribe(show);
   }, [routeScan]);
 
+  useFocusEffect(useCallback(() => routeScan.follow(runs), [routeScan, runs]));
   useEffect(() => {
     // A screen behind keeps a scan that has begun up to date, but begins none.
-    if (isInFront || routeScan.hasBegun()) {
+    if (routeScan.hasBegun()) {
       routeScan.follow(runs);
     }
-  }, [routeScan, runs, isInFront]);
+  }, [routeScan, runs]);
 
   return scan;
 }

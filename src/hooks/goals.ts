@@ -1,11 +1,14 @@
+import {createContext, useContext} from 'react';
 import {v4 as uuid} from 'uuid';
-import type {DistanceGoal, RaceGoal} from '../models/stored';
+import type {DistanceGoal, Goals, RaceGoal} from '../models/stored';
 import type {DistanceGoalValues, RaceGoalValues} from '../stats/goals/forms';
 import {changes} from '../store/savedSlice';
 import {useRuntime} from './runtime';
-import {useAppState, useChange} from './saved';
+import {useChange} from './saved';
 
-export const useGoals = () => useAppState(state => state.saved.goals);
+export const GoalsContext = createContext<Goals | null>(null);
+
+export const useGoals = () => useContext(GoalsContext)!;
 
 /** Each gives false where the change could not be made. */
 export function useGoalChanges() {

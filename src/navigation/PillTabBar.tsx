@@ -9,7 +9,7 @@ import {Platform, Pressable, View, type ViewProps} from 'react-native';
 import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
 import {Icon, type Glyph} from '../components/Icon';
 import {Text} from '../components/Text';
-import {useTexts} from '../i18n/texts';
+import {useLatestTexts} from '../i18n/texts';
 import type {TabName} from '../models/navigation';
 import {TAB_BAR} from '../themes/layout';
 import {usePreloadedTabs} from './usePreloadedTabs';
@@ -52,7 +52,7 @@ const Tab = memo(function TabView({
     });
     navigation.navigate(name);
   }
-  const label = useTexts().t(`common.tabs.${name}`);
+  const label = useLatestTexts().t(`common.tabs.${name}`);
   const tone = isActive ? 'accent' : 'muted';
   // Reanimated skips the spring by itself when the system asks for reduced motion.
   const grown = useAnimatedStyle(

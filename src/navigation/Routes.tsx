@@ -17,7 +17,7 @@ import {BandRunsScreen} from '../screens/records/BandRunsScreen';
 import {RunScreen} from '../screens/run/RunScreen';
 import {ShareScreen} from '../screens/share/ShareScreen';
 import {usePalette} from '../themes/palette';
-import {guarded} from './guarded';
+import {bounded, guarded} from './guarded';
 import {Tabs} from './Tabs';
 
 const {Navigator, Screen} = createNativeStackNavigator<StackParams>();
@@ -57,7 +57,7 @@ export function Routes() {
           </Screen>
         ) : (
           <>
-            <Screen name="Tabs" component={Tabs} />
+            <Screen name="Tabs" component={Tabs} layout={bounded} />
             <Screen name="Charts" component={ChartsScreen} />
             <Screen name="Run" component={RunScreen} />
             <Screen name="BandRuns" component={BandRunsScreen} />

@@ -32,9 +32,11 @@ function Crashed({retry}: {retry: () => void}) {
 
 const fallback = (retry: () => void) => <Crashed retry={retry} />;
 
-/** A navigator's `screenLayout`: each screen fails alone. */
-export const guarded = ({children}: {children: ReactElement}) => (
-  <Boundary fallback={fallback}>
-    <ScreenData>{children}</ScreenData>
-  </Boundary>
+/** The `layout` of a screen that only holds other screens. */
+export const bounded = ({children}: {children: ReactElement}) => (
+  <Boundary fallback={fallback}>{children}</Boundary>
 );
+
+/** A navigator's `screenLayout`: each screen fails alone. */
+export const guarded = ({children}: {children: ReactElement}) =>
+  bounded({children: <ScreenData>{children}</ScreenData>});

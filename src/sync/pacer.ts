@@ -5,7 +5,8 @@ declare function requestIdleCallback(
 ): void;
 
 const SLICE_MS = 5;
-const LONGEST_WAIT_MS = 500;
+// Long enough for hidden screens to catch up: a report of progress would restart their rendering.
+const LONGEST_WAIT_MS = 2000;
 
 /** Await its result before each piece of long work, and the work runs in short slices while the screen is idle. */
 export function createPacer(): () => Promise<void> {

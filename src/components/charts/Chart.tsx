@@ -1,21 +1,23 @@
 import {memo, useMemo, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
 import {sentence} from '../../i18n/phrases';
 import {useTexts} from '../../i18n/texts';
 import {useCardWidth} from '../../themes/layout';
 import {usePalette} from '../../themes/palette';
+import {Later} from '../Later';
 import {frameOf, nearestIndex, type Point} from './geometry';
+import {Legend, type LegendEntry} from './Legend';
 import {Marker} from './Marker';
 import {Plot, type Drawing} from './Plot';
 import {Readout, type Reading} from './Readout';
-import {useChartGestures, type Zoom} from './useChartGestures';
+import {TouchArea, type Zoom} from './TouchArea';
 
 export interface ChartModel extends Drawing {
   label: string;
   /** Spoken before any value is chosen. */
   summary: string;
   hint?: string;
+  legend?: readonly LegendEntry[];
   /** Where the marker can stand, in stepping order. A `y` of NaN has no value to mark. */
   stops: readonly Point[];
   /** Whether a touch picks the nearest stop in both directions, as in a scatter plot. */
@@ -71,47 +73,50 @@ export const Chart = memo(function ChartView({
           : last
         : Math.max(0, Math.min(last, index + steps)),
     );
-  const gesture = useChartGestures(
-    (x, y) =>
-      moveTo(
-        nearestIndex(model.stops, frame, x, model.scattered ? y : undefined),
-      ),
-    zoom,
-    x =>
-      model.x.from +
-      ((x - frame.left) / (frame.right - frame.left)) *
-        (model.x.to - model.x.from),
-  );
+  const touch = (x: number, y: number) =>
+    moveTo(
+      nearestIndex(model.stops, frame, x, model.scattered ? y : undefined),
+    );
+  const valueAt = (x: number) =>
+    model.x.from +
+    ((x - frame.left) / (frame.right - frame.left)) *
+      (model.x.to - model.x.from);
 
   return (
     <View className="gap-1">
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={model.label}
-          aria-valuemin={0}
-          aria-valuemax={last + 1}
-          aria-valuenow={index === null ? 0 : index + 1}
-          aria-valuetext={
-            reading ? sentence(reading.title, reading.spoken) : model.summary
-          }
-          accessibilityActions={[
-            {name: 'increment', label: t('common.chart.next')},
-            {name: 'decrement', label: t('common.chart.previous')},
-          ]}
-          onAccessibilityAction={event =>
-            step(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-          }>
-          <Plot drawing={model} frame={frame} palette={palette} />
-          {stop ? <Marker point={stop} frame={frame} /> : null}
-        </View>
-      </GestureDetector>
-      <Readout
-        reading={reading}
-        hint={model.hint ?? t('common.chart.hint')}
-        onStep={step}
-      />
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={model.label}
+        aria-valuemin={0}
+        aria-valuemax={last + 1}
+        aria-valuenow={index === null ? 0 : index + 1}
+        aria-valuetext={
+          reading ? sentence(reading.title, reading.spoken) : model.summary
+        }
+        accessibilityActions={[
+          {name: 'increment', label: t('common.chart.next')},
+          {name: 'decrement', label: t('common.chart.previous')},
+        ]}
+        onAccessibilityAction={event =>
+          step(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+        }>
+        <Plot drawing={model} frame={frame} palette={palette} />
+        {stop ? <Marker point={stop} frame={frame} /> : null}
+        <Later>
+          <TouchArea onTouch={touch} zoom={zoom} valueAt={valueAt} />
+        </Later>
+      </View>
+      <View className="min-h-11 gap-2">
+        <Later>
+          {model.legend ? <Legend entries={model.legend} /> : null}
+          <Readout
+            reading={reading}
+            hint={model.hint ?? t('common.chart.hint')}
+            onStep={step}
+          />
+        </Later>
+      </View>
     </View>
   );
 });

@@ -1,4 +1,6 @@
+import {StyleSheet, View} from 'react-native';
 import {
+  GestureDetector,
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
@@ -14,12 +16,14 @@ export interface Zoom {
 
 const SLOP = 8;
 
-/** Tap and sideways drag move the marker; an upright drag is left to the scroll view. */
-export function useChartGestures(
-  onTouch: (x: number, y: number) => void,
-  zoom: Zoom | undefined,
-  valueAt: (x: number) => number,
-) {
+interface Props {
+  onTouch: (x: number, y: number) => void;
+  zoom: Zoom | undefined;
+  valueAt: (x: number) => number;
+}
+
+/** Covers a plot. Tap and sideways drag move the marker; an upright drag is left to the scroll view. */
+export function TouchArea({onTouch, zoom, valueAt}: Props) {
   const touch = ({x, y}: {x: number; y: number}) => onTouch(x, y);
   const tap = useTapGesture({
     disableReanimated: true,
@@ -40,5 +44,11 @@ export function useChartGestures(
     onActivate: ({focalX}) => zoom?.onStart(valueAt(focalX)),
     onUpdate: ({scale}) => zoom?.onChange(scale),
   });
-  return useCompetingGestures(pinch, drag, tap);
+  return (
+    <GestureDetector
+      gesture={useCompetingGestures(pinch, drag, tap)}
+      touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
 }

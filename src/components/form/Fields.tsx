@@ -13,6 +13,7 @@ import {GOAL_LIMITS, type FormError} from '../../stats/goals/forms';
 import {MAX_HR_LIMITS} from '../../stats/heartRate';
 import {usePalette} from '../../themes/palette';
 import typography from '../../themes/typography.json';
+import {Later} from '../Later';
 import {Caption, Text} from '../Text';
 import {useAnnouncement} from '../useAnnouncement';
 
@@ -89,18 +90,20 @@ export function DateField<Fields extends FieldValues, Values>({
   return (
     <Labelled label={label} error={fieldState.error?.message}>
       <View className="min-h-12 items-start justify-center">
-        <DateTimePicker
-          mode="date"
-          display="compact"
-          timeZoneName="UTC"
-          locale={language === 'de' ? 'de-DE' : 'en-GB'}
-          accentColor={roles.accent}
-          accessibilityLabel={label}
-          value={new Date((dayOfIso(field.value) + 0.5) * DAY_MS)}
-          onValueChange={(_event, date) =>
-            field.onChange(isoOfDay(dayOfWall(date.getTime())))
-          }
-        />
+        <Later>
+          <DateTimePicker
+            mode="date"
+            display="compact"
+            timeZoneName="UTC"
+            locale={language === 'de' ? 'de-DE' : 'en-GB'}
+            accentColor={roles.accent}
+            accessibilityLabel={label}
+            value={new Date((dayOfIso(field.value) + 0.5) * DAY_MS)}
+            onValueChange={(_event, date) =>
+              field.onChange(isoOfDay(dayOfWall(date.getTime())))
+            }
+          />
+        </Later>
       </View>
     </Labelled>
   );

@@ -1,21 +1,26 @@
 import Svg, {G, Path, Rect} from 'react-native-svg';
+import type {PaceBand} from '../../models/route';
 import {usePalette} from '../../themes/palette';
 import {pathMaker} from './projection';
 import {lineWidthOf, type RouteMapProps} from './RouteMap';
 
-/** The route alone, to be placed in any SVG. */
+/** The route alone, one path to each pace band, to be placed in any SVG. */
 export function RouteLines({
   stretches,
   colors,
   ...frame
 }: RouteMapProps & {colors: readonly string[]}) {
   const pathOf = pathMaker(frame);
+  const paths = new Map<PaceBand, string>();
+  for (const {band, coordinates} of stretches) {
+    paths.set(band, (paths.get(band) ?? '') + pathOf(coordinates));
+  }
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      {stretches.map(({band, coordinates}, index) => (
+      {[...paths].map(([band, path]) => (
         <Path
-          key={index}
-          d={pathOf(coordinates)}
+          key={band}
+          d={path}
           stroke={colors[band]}
           strokeWidth={lineWidthOf(band)}
         />

@@ -42,7 +42,6 @@ function Charts({figures, opened}: {figures: Figures; opened: DayRange}) {
       () => (comparing ? NO_LIST : {runs, within: range}),
       [comparing, runs, range],
     ),
-    NO_LIST,
   );
 
   function chooseView(view: (typeof VIEWS)[number]) {
@@ -53,7 +52,7 @@ function Charts({figures, opened}: {figures: Figures; opened: DayRange}) {
   }
 
   return (
-    <RunList {...listed} firstRows={3}>
+    <RunList {...listed}>
       <Card>
         <Chips
           label={t('charts.view')}
@@ -68,24 +67,26 @@ function Charts({figures, opened}: {figures: Figures; opened: DayRange}) {
           <RangeChart figures={figures} range={range} onRange={setRange} />
         )}
       </Card>
-      {comparing ? null : (
-        <Card>
-          <Tile label={t('charts.totals')} value={spokenTotals(texts, totals)}>
-            <TotalsBlock totals={totals} />
-          </Tile>
-          {runs.length === 0 ? (
-            <Caption>{t('charts.noRuns')}</Caption>
-          ) : unit === 'week' || unit === 'month' ? (
-            <Button
-              kind="plain"
-              glyph={Share}
-              label={t('share.period')}
-              onPress={() => stack.navigate('Share', {range})}
-            />
-          ) : null}
-        </Card>
-      )}
       <Later>
+        {comparing ? null : (
+          <Card>
+            <Tile
+              label={t('charts.totals')}
+              value={spokenTotals(texts, totals)}>
+              <TotalsBlock totals={totals} />
+            </Tile>
+            {runs.length === 0 ? (
+              <Caption>{t('charts.noRuns')}</Caption>
+            ) : unit === 'week' || unit === 'month' ? (
+              <Button
+                kind="plain"
+                glyph={Share}
+                label={t('share.period')}
+                onPress={() => stack.navigate('Share', {range})}
+              />
+            ) : null}
+          </Card>
+        )}
         <Card>
           <LifetimeRow
             figures={figures}

@@ -37,7 +37,7 @@ function Explanation({history}: {history: History}) {
     [open],
   );
   return (
-    <CardList sections={sections} renderRow={renderRow} firstRows={4}>
+    <CardList sections={sections} renderRow={renderRow}>
       <Card>
         <Text size="figure">{countSentence(texts, history)}</Text>
         <Caption>{t('count.lead')}</Caption>

@@ -1,6 +1,7 @@
 import {useCallback, useMemo} from 'react';
 import {Card} from '../../components/Card';
 import {IconBadge} from '../../components/Icon';
+import {Later} from '../../components/Later';
 import {
   MILESTONE_GLYPHS,
   MilestoneRow,
@@ -15,6 +16,8 @@ import type {Milestone} from '../../stats/milestones';
 import {CardList} from '../shared/CardList';
 import {Page} from '../shared/Page';
 import {WithFigures} from '../shared/WithFigures';
+
+const FIRST_ROWS = 2;
 
 function Timeline({figures: {milestones, periods}}: {figures: Figures}) {
   const {t, format} = useTexts();
@@ -37,8 +40,11 @@ function Timeline({figures: {milestones, periods}}: {figures: Figures}) {
     ),
     [open],
   );
+  const rows = next.map(step => (
+    <NextMilestoneRow key={step.kind} next={step} />
+  ));
   return (
-    <CardList sections={sections} renderRow={renderRow} firstRows={1}>
+    <CardList sections={sections} renderRow={renderRow}>
       <Card>
         <Row
           leading={<IconBadge glyph={MILESTONE_GLYPHS.weekStreak} />}
@@ -50,9 +56,8 @@ function Timeline({figures: {milestones, periods}}: {figures: Figures}) {
         />
       </Card>
       <Card title={t('milestones.nextUp')}>
-        {next.map(step => (
-          <NextMilestoneRow key={step.kind} next={step} />
-        ))}
+        {rows.slice(0, FIRST_ROWS)}
+        <Later>{rows.slice(FIRST_ROWS)}</Later>
       </Card>
     </CardList>
   );

@@ -33,7 +33,7 @@ export function BandRunsScreen({
   const runs = format.runs(band.runs.length);
   return (
     <Page title={bandName(texts, band)}>
-      <RunList runs={band.runs} firstRows={6}>
+      <RunList runs={band.runs}>
         <Card>
           <Tile
             label={selection}

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
-import {memo, useDeferredValue, useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {RoundButton} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Later} from '../../components/Later';
@@ -36,8 +36,6 @@ export function RunScreen({route: {params}}: ScreenProps<'Run'>) {
   // This screen is opened from figures, and the last ones are never dropped.
   const {history, milestones} = useFigures()!;
   const run = useMemo(() => findRun(history, params.runId), [history, params]);
-  // Each new count gives the run anew, and redrawing its route must not hold up a tap.
-  const recorded = useDeferredValue(run);
   if (!run) {
     return (
       <Page title={t('run.title')}>
@@ -74,7 +72,7 @@ export function RunScreen({route: {params}}: ScreenProps<'Run'>) {
               ))}
             </Card>
           ) : null}
-          <Recording run={recorded ?? run} />
+          <Recording run={run} />
           <CountingCard run={run} isLeftOut={isLeftOut} />
         </Later>
       </Cards>

@@ -6,6 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import {FlatList, View} from 'react-native';
+import {useIsLater} from '../../components/Later';
 import {Caption, Heading} from '../../components/Text';
 import {HealthNotices, StorageNotices} from './Notices';
 import {useScrolling} from './useScrolling';
@@ -22,8 +23,6 @@ interface Props<T> {
   sections: readonly Section<T>[];
   /** Keep it stable, or every row renders again. */
   renderRow: (item: T) => ReactElement;
-  /** How many rows to render with the first paint. */
-  firstRows?: number;
 }
 
 interface Line<T> {
@@ -61,14 +60,17 @@ function linesOf<T>(sections: readonly Section<T>[]): Line<T>[] {
     .reverse();
 }
 
-/** A virtualised list with one card per section, below the cards given as children. */
+/** A virtualised list with one card per section, below the cards given as children, which paint first. */
 export function CardList<T>({
   sections,
   renderRow,
-  firstRows = 10,
   children,
 }: PropsWithChildren<Props<T>>) {
-  const lines = useMemo(() => linesOf(sections), [sections]);
+  const isLater = useIsLater();
+  const lines = useMemo(
+    () => (isLater ? linesOf(sections) : []),
+    [sections, isLater],
+  );
   const renderItem = useCallback(
     ({item}: {item: Line<T>}) => <StableLine {...item} renderRow={renderRow} />,
     [renderRow],
@@ -78,7 +80,8 @@ export function CardList<T>({
       {...useScrolling<FlatList>()}
       data={lines}
       renderItem={renderItem}
-      initialNumToRender={firstRows}
+      // Keeps the rows from rendering again with the header. React Native's types lack it.
+      {...{strictMode: true}}
       maxToRenderPerBatch={5}
       windowSize={5}
       ListHeaderComponent={

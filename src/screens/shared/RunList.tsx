@@ -13,11 +13,11 @@ import {CardList, type Section} from './CardList';
 export function RunList({
   runs,
   within,
-  ...rest
+  children,
 }: PropsWithChildren<{
   runs: readonly CountedRun[];
-  /** The days that the runs were chosen from; a month that they cut is titled by its dates. */ within?: DayRange;
-  firstRows?: number;
+  /** The days that the runs were chosen from; a month that they cut is titled by its dates. */
+  within?: DayRange;
 }>) {
   const {format} = useTexts();
   const open = useOpen();
@@ -41,5 +41,9 @@ export function RunList({
     (run: CountedRun) => <RunRow run={run} onOpen={open.run} />,
     [open],
   );
-  return <CardList sections={sections} renderRow={renderRow} {...rest} />;
+  return (
+    <CardList sections={sections} renderRow={renderRow}>
+      {children}
+    </CardList>
+  );
 }

@@ -4,8 +4,9 @@ import {Card} from '../../../components/Card';
 import {extent, numberAxis} from '../../../components/charts/axes';
 import {Chart, type ChartModel} from '../../../components/charts/Chart';
 import {dayAxis} from '../../../components/charts/dayAxis';
-import {Legend, type LegendEntry} from '../../../components/charts/Legend';
+import type {LegendEntry} from '../../../components/charts/Legend';
 import {Chips} from '../../../components/Chips';
+import {Later} from '../../../components/Later';
 import {Caption} from '../../../components/Text';
 import {aloud, inline} from '../../../i18n/phrases';
 import {useTexts, type Texts} from '../../../i18n/texts';
@@ -22,7 +23,7 @@ function bodyChart(
   dayCount: number,
   texts: Texts,
   {roles}: Palette,
-) {
+): ChartModel {
   const {t, format, spoken} = texts;
   const last = allDays[allDays.length - 1]!;
   const days = allDays.filter(({day}) => day > last.day - dayCount);
@@ -52,7 +53,8 @@ function bodyChart(
       body(kind, means[index]!.y),
       `${t('body.average')} ${body(kind, averages[index]!.y)}`,
     );
-  const model: ChartModel = {
+  return {
+    legend,
     label: t(`body.kinds.${kind}`),
     summary: t('body.summary', {
       first: spoken.body(kind, days[0]!.mean),
@@ -73,7 +75,6 @@ function bodyChart(
       spoken: valuesAt(index, aloud(texts)),
     }),
   };
-  return {model, legend};
 }
 
 export function BodyCard({
@@ -108,8 +109,10 @@ export function BodyCard({
         nameOf={option => t(`body.ranges.${option}`)}
         onChoose={setRange}
       />
-      <Legend entries={chart.legend} />
-      <Chart model={chart.model} />
+
+      <Later>
+        <Chart model={chart} />
+      </Later>
     </Card>
   );
 }

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import {extent, numberAxis} from '../../../components/charts/axes';
 import {Chart, type ChartModel} from '../../../components/charts/Chart';
 import {dayAxis} from '../../../components/charts/dayAxis';
-import {Legend} from '../../../components/charts/Legend';
 import type {Series} from '../../../components/charts/series';
 import {Caption, Heading} from '../../../components/Text';
 import type {Figures} from '../../../hooks/reading';
@@ -15,7 +14,11 @@ import {usePalette, type Palette} from '../../../themes/palette';
 // With five colours, each of twenty years has a look of its own.
 const DASHES = [undefined, '7 5', '0.1 5', '9 5 0.1 5'];
 
-function comparisonOf({history, now}: Figures, texts: Texts, palette: Palette) {
+function comparisonOf(
+  {history, now}: Figures,
+  texts: Texts,
+  palette: Palette,
+): ChartModel {
   const {t, format, spoken} = texts;
   const years = cumulativeByYear(history.runs, now.today).reverse();
   const xOf = (date: number) => COMMON_YEAR.first + date + 1;
@@ -45,7 +48,8 @@ function comparisonOf({history, now}: Figures, texts: Texts, palette: Palette) {
       date: format.date(COMMON_YEAR.first + date, 'dayMonth'),
     });
 
-  const model: ChartModel = {
+  return {
+    legend,
     label: t('charts.compareTitle'),
     summary: `${titleOf(newest.length - 1)}: ${byDate(newest.length - 1, spoken.km, ', ')}`,
     x: dayAxis(COMMON_YEAR, texts),
@@ -65,13 +69,12 @@ function comparisonOf({history, now}: Figures, texts: Texts, palette: Palette) {
       spoken: byDate(date, spoken.km, ', '),
     }),
   };
-  return {model, legend};
 }
 
 export function YearComparison({figures}: {figures: Figures}) {
   const texts = useTexts();
   const palette = usePalette();
-  const {model, legend} = useMemo(
+  const model = useMemo(
     () => comparisonOf(figures, texts, palette),
     [figures, texts, palette],
   );
@@ -81,7 +84,7 @@ export function YearComparison({figures}: {figures: Figures}) {
         <Heading>{model.label}</Heading>
         <Caption>{texts.t('charts.compareCaption')}</Caption>
       </View>
-      <Legend entries={legend} />
+
       <Chart model={model} height={240} />
     </>
   );

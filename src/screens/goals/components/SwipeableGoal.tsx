@@ -6,6 +6,7 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {RoundButton} from '../../../components/Button';
+import {useIsLater} from '../../../components/Later';
 import {useStack} from '../../../hooks/navigation';
 import {useTexts} from '../../../i18n/texts';
 import {useGoalDeletion} from './useGoalDeletion';
@@ -51,6 +52,12 @@ export function SwipeableGoal({goalId, form, children}: Props) {
     </View>
   );
 
+  // A swipe must not end as a tap on the goal.
+  const tile = children(() => !isOpen && edit());
+  // The swipe takes longer to set up than the tile does to draw.
+  if (!useIsLater()) {
+    return tile;
+  }
   return (
     <>
       <Swipeable
@@ -58,8 +65,7 @@ export function SwipeableGoal({goalId, form, children}: Props) {
         renderRightActions={actions}
         onSwipeableOpenStartDrag={() => setOpen(true)}
         onSwipeableClose={() => setOpen(false)}>
-        {/* A swipe must not end as a tap on the goal. */}
-        {children(() => !isOpen && edit())}
+        {tile}
       </Swipeable>
       {question}
     </>

@@ -45,7 +45,7 @@ export function WeekDays({runs, week, today}: Props) {
     if (asList) {
       return day > today ? null : (
         <Row
-          key={day}
+          key={day - week.first}
           title={
             isToday ? t('overview.today') : format.date(day, 'weekdayName')
           }
@@ -57,7 +57,7 @@ export function WeekDays({runs, week, today}: Props) {
     }
     return (
       <Tile
-        key={day}
+        key={day - week.first}
         label={format.date(day, 'weekday')}
         value={value}
         onPress={onPress}

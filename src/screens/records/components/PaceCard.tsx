@@ -2,7 +2,6 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Chart} from '../../../components/charts/Chart';
-import {Legend} from '../../../components/charts/Legend';
 import {Chips} from '../../../components/Chips';
 import {Later} from '../../../components/Later';
 import {Caption} from '../../../components/Text';
@@ -62,10 +61,7 @@ export function PaceCard({figures}: {figures: Figures}) {
         ) : null}
       </View>
       {plot ? (
-        <>
-          <Legend entries={plot.legend} />
-          <Chart model={plot.model} height={200} />
-        </>
+        <Chart model={plot} height={200} />
       ) : (
         <Caption>{t('pace.none')}</Caption>
       )}

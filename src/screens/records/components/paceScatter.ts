@@ -22,7 +22,7 @@ export function paceScatter(
   onOpen: (run: CountedRun) => void,
   texts: Texts,
   {roles}: Palette,
-): {model: ChartModel; legend: LegendEntry[]} | null {
+): ChartModel | null {
   const {t, format, spoken} = texts;
   const stops = bands
     .flatMap(band => band.runs)
@@ -92,31 +92,26 @@ export function paceScatter(
 
   return {
     legend,
-    model: {
-      label: t('pace.plot'),
-      summary: t('pace.plotSummary', {
-        runs: format.runs(stops.length),
-        shortest: spoken.km(shortestM),
-        longest: spoken.km(longestM),
-      }),
-      hint: t('pace.plotHint'),
-      x,
-      y,
-      series: legend.map(({series}) => series),
-      stops,
-      scattered: true,
-      readingAt(index) {
-        const {run} = stops[index]!;
-        return {
-          title: format.date(run.day, 'weekdayDate'),
-          value: inline(
-            format.km(run.distanceM),
-            format.pace(run.paceSecPerKm),
-          ),
-          spoken: spokenRun(texts, run),
-          onOpen: () => onOpen(run),
-        };
-      },
+    label: t('pace.plot'),
+    summary: t('pace.plotSummary', {
+      runs: format.runs(stops.length),
+      shortest: spoken.km(shortestM),
+      longest: spoken.km(longestM),
+    }),
+    hint: t('pace.plotHint'),
+    x,
+    y,
+    series: legend.map(({series}) => series),
+    stops,
+    scattered: true,
+    readingAt(index) {
+      const {run} = stops[index]!;
+      return {
+        title: format.date(run.day, 'weekdayDate'),
+        value: inline(format.km(run.distanceM), format.pace(run.paceSecPerKm)),
+        spoken: spokenRun(texts, run),
+        onOpen: () => onOpen(run),
+      };
     },
   };
 }
