@@ -8,6 +8,7 @@ import {RoundButton} from '../../../components/Button';
 import {Chart} from '../../../components/charts/Chart';
 import {periodChart} from '../../../components/charts/periodChart';
 import {Chips} from '../../../components/Chips';
+import {Later} from '../../../components/Later';
 import {Heading, Text} from '../../../components/Text';
 import type {Figures} from '../../../hooks/reading';
 import {useTexts} from '../../../i18n/texts';
@@ -82,22 +83,24 @@ export function RangeChart({figures: {history, now}, range, onRange}: Props) {
         nameOf={option => t(`common.metrics.${option}`)}
         onChoose={setMetric}
       />
-      <View className="flex-row items-center gap-2">
+      <View className="min-h-11 flex-row items-center gap-2">
         <Text strong className="flex-1">
           {model.label}
         </Text>
-        <RoundButton
-          label={t('charts.zoomOut')}
-          glyph={ZoomOut}
-          disabled={daysIn(wider) <= daysIn(range)}
-          onPress={() => onRange(wider)}
-        />
-        <RoundButton
-          label={t('charts.zoomIn')}
-          glyph={ZoomIn}
-          disabled={daysIn(closer) >= daysIn(range)}
-          onPress={() => onRange(closer)}
-        />
+        <Later>
+          <RoundButton
+            label={t('charts.zoomOut')}
+            glyph={ZoomOut}
+            disabled={daysIn(wider) <= daysIn(range)}
+            onPress={() => onRange(wider)}
+          />
+          <RoundButton
+            label={t('charts.zoomIn')}
+            glyph={ZoomIn}
+            disabled={daysIn(closer) >= daysIn(range)}
+            onPress={() => onRange(closer)}
+          />
+        </Later>
       </View>
       <Chart
         model={model}
