@@ -1,15 +1,10 @@
-import {memo} from 'react';
 import {View} from 'react-native';
 import {useTexts} from '../i18n/texts';
 import type {CountedRun} from '../models/history';
 import {Columns} from './Columns';
 import {Figure, Stat} from './Figure';
 
-export const RunFigures = memo(function RunFiguresView({
-  run,
-}: {
-  run: CountedRun;
-}) {
+export function RunFigures({run}: {run: CountedRun}) {
   const {t, format} = useTexts();
   return (
     <View className="gap-2">
@@ -30,4 +25,4 @@ export const RunFigures = memo(function RunFiguresView({
       </Columns>
     </View>
   );
-});
+}

@@ -34,7 +34,7 @@ interface Props extends Omit<TextProps, 'style'> {
   strong?: boolean;
 }
 
-export const Text = memo(function StyledText({
+function styledText({
   size = 'body',
   tone = 'text',
   strong,
@@ -54,12 +54,15 @@ export const Text = memo(function StyledText({
       {...rest}
     />
   );
-});
+}
 
-export const Caption = (props: Props) => (
-  <Text size="caption" tone="muted" {...props} />
+// Memoised, as most texts stay the same when their card renders again.
+export const Text = memo(styledText);
+
+export const Caption = memo((props: Props) =>
+  styledText({size: 'caption', tone: 'muted', ...props}),
 );
 
-export const Heading = (props: Props) => (
-  <Text size="heading" role="heading" {...props} />
+export const Heading = memo((props: Props) =>
+  styledText({size: 'heading', role: 'heading', ...props}),
 );

@@ -4,6 +4,7 @@ import type {BodyKind} from '../models/health';
 import type {CountedRun} from '../models/history';
 import {bodyFigures} from '../stats/body';
 import {heartSpansOf, maxHeartRate} from '../stats/heartRate';
+import {drawingOf} from '../stats/route/drawing';
 import {cleanRoute} from '../stats/route/track';
 import {queryKeys} from '../sync/queryKeys';
 import {patiently} from '../sync/reading';
@@ -18,6 +19,7 @@ const KEPT_MS = 10_000;
 
 // Several cards ask for the same run. Weakly held, so the results go with their query.
 const trackOf = weakMapMemoize(cleanRoute);
+const drawn = weakMapMemoize(drawingOf);
 const spansOf = weakMapMemoize(heartSpansOf);
 
 function useHealthQuery<T>(
@@ -40,6 +42,11 @@ export function useTrack(run: CountedRun) {
   );
   const value = data && trackOf(run, data);
   return {value, failed: isError};
+}
+
+export function useRouteDrawing(run: CountedRun) {
+  const {value: track, failed} = useTrack(run);
+  return {value: track && drawn(track), failed};
 }
 
 export function useHeartSpans(run: CountedRun) {

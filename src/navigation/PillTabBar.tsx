@@ -32,6 +32,7 @@ const ACTIVE_SCALE = 1.08;
 
 interface TabProps {
   name: TabName;
+  label: string;
   routeKey: string;
   isActive: boolean;
   navigation: BottomTabBarProps['navigation'];
@@ -39,6 +40,7 @@ interface TabProps {
 
 const Tab = memo(function TabView({
   name,
+  label,
   routeKey,
   isActive,
   navigation,
@@ -52,7 +54,6 @@ const Tab = memo(function TabView({
     });
     navigation.navigate(name);
   }
-  const label = useLatestTexts().t(`common.tabs.${name}`);
   const tone = isActive ? 'accent' : 'muted';
   // Reanimated skips the spring by itself when the system asks for reduced motion.
   const grown = useAnimatedStyle(
@@ -82,6 +83,7 @@ const Tab = memo(function TabView({
 
 export function PillTabBar({state, navigation, insets}: BottomTabBarProps) {
   const {height, margin} = TAB_BAR;
+  const {t} = useLatestTexts();
   usePreloadedTabs(navigation);
   return (
     <View
@@ -99,6 +101,7 @@ export function PillTabBar({state, navigation, insets}: BottomTabBarProps) {
           <Tab
             key={key}
             name={name as TabName}
+            label={t(`common.tabs.${name as TabName}`)}
             isActive={index === state.index}
             routeKey={key}
             navigation={navigation}

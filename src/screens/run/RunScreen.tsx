@@ -24,8 +24,10 @@ const Recording = memo(function RecordingCards({run}: {run: CountedRun}) {
   return (
     <>
       <RouteCards run={run} />
-      <HeartCards run={run} />
-      <DetailsCard run={run} />
+      <Later>
+        <HeartCards run={run} />
+        <DetailsCard run={run} />
+      </Later>
     </>
   );
 });
@@ -50,7 +52,7 @@ export function RunScreen({route: {params}}: ScreenProps<'Run'>) {
   const reached = milestones.reached.filter(milestone => milestone.run === run);
   return (
     <Page
-      title={t('run.title')}
+      title={t(isLeftOut ? 'run.leftOutTitle' : 'run.title')}
       action={
         <RoundButton
           label={t('common.share')}
@@ -59,7 +61,7 @@ export function RunScreen({route: {params}}: ScreenProps<'Run'>) {
         />
       }>
       <Cards>
-        <SummaryCard run={run} isLeftOut={isLeftOut} />
+        <SummaryCard run={run} />
         <Later>
           {reached.length > 0 ? (
             <Card title={t('milestones.title')}>

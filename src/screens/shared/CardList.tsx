@@ -82,6 +82,7 @@ export function CardList<T>({
       renderItem={renderItem}
       // Keeps the rows from rendering again with the header. React Native's types lack it.
       {...{strictMode: true}}
+      initialNumToRender={7}
       maxToRenderPerBatch={5}
       windowSize={5}
       ListHeaderComponent={

@@ -1,5 +1,5 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import {useEffect, useRef, useState, type PropsWithChildren} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 import {Button} from '../../../components/Button';
@@ -27,26 +27,24 @@ export function GoalForm<Fields extends FieldValues, Values>(
   const {title, form, goalId, onSave, children} = props;
   const {t} = useTexts();
   const stack = useStack();
-  const [stage, setStage] = useState<'editing' | 'asking' | 'finished'>(
-    'editing',
-  );
-  const finish = () => setStage('finished');
+  const [isAsking, setAsking] = useState(false);
+  // Not state, so that the form need not render again just to close.
+  const isFinished = useRef(false);
+  function finish() {
+    isFinished.current = true;
+    stack.goBack();
+  }
   const deletion = useGoalDeletion(goalId, finish);
 
-  usePreventRemove(form.formState.isDirty && stage !== 'finished', () =>
-    setStage('asking'),
+  usePreventRemove(form.formState.isDirty, ({data}) =>
+    isFinished.current ? stack.dispatch(data.action) : setAsking(true),
   );
-  useEffect(() => {
-    if (stage === 'finished') {
-      stack.goBack();
-    }
-  }, [stage, stack]);
 
   // The message about the fields ends with the form.
   useEffect(() => () => Toast.hide(), []);
 
   const save = form.handleSubmit(
-    values => stage === 'editing' && onSave(values) && finish(),
+    values => !isFinished.current && onSave(values) && finish(),
     () => Toast.show({type: 'error', text1: t('goals.form.invalid')}),
   );
 
@@ -66,13 +64,16 @@ export function GoalForm<Fields extends FieldValues, Values>(
         </Card>
       </Cards>
       {deletion.question}
-      {stage === 'asking' ? (
+      {isAsking ? (
         <Question
           question={t('goals.form.discardQuestion')}
           confirm={t('goals.form.discard')}
           cancel={t('goals.form.keepEditing')}
-          onConfirm={finish}
-          onCancel={() => setStage('editing')}
+          onConfirm={() => {
+            setAsking(false);
+            finish();
+          }}
+          onCancel={() => setAsking(false)}
         />
       ) : null}
     </Page>

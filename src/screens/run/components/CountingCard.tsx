@@ -1,5 +1,6 @@
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Note} from '../../../components/Notice';
 import {Caption} from '../../../components/Text';
 import {useLeavingOut} from '../../../hooks/saved';
 import {useTexts} from '../../../i18n/texts';
@@ -35,9 +36,11 @@ export function CountingCard({
           label={t(isLeftOut ? 'count.takeBack' : 'count.leaveOut')}
           onPress={() => (isLeftOut ? takeBack(run) : leaveOut(run))}
         />
-        <Caption>
-          {t(isLeftOut ? 'count.isLeftOut' : 'count.leaveOutAbout')}
-        </Caption>
+        {isLeftOut ? (
+          <Note warning text={t('count.isLeftOut')} />
+        ) : (
+          <Caption>{t('count.leaveOutAbout')}</Caption>
+        )}
       </Card>
     </>
   );

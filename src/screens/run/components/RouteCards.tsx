@@ -1,5 +1,4 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import {useMemo} from 'react';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Legend, type LegendEntry} from '../../../components/charts/Legend';
@@ -7,13 +6,12 @@ import {IconBadge} from '../../../components/Icon';
 import {Later} from '../../../components/Later';
 import {Note} from '../../../components/Notice';
 import {Row} from '../../../components/Row';
-import {useTrack} from '../../../hooks/details';
+import {useRouteDrawing, useTrack} from '../../../hooks/details';
 import {useRouteMap} from '../../../hooks/media';
 import {useTexts, type Texts} from '../../../i18n/texts';
 import {lineWidthOf} from '../../../lib/map/RouteMap';
 import type {CountedRun} from '../../../models/history';
 import type {BandEdges} from '../../../models/route';
-import {drawingOf} from '../../../stats/route/drawing';
 import {regionOf} from '../../../stats/route/region';
 import {useCardWidth} from '../../../themes/layout';
 import {usePalette, type Palette} from '../../../themes/palette';
@@ -53,8 +51,8 @@ export function RouteCards({run}: {run: CountedRun}) {
   const palette = usePalette();
   const RouteMap = useRouteMap();
   const width = useCardWidth();
-  const {value: track, failed} = useTrack(run);
-  const drawing = useMemo(() => track && drawingOf(track), [track]);
+  const track = useTrack(run).value;
+  const {value: drawing, failed} = useRouteDrawing(run);
   if (!track || !drawing) {
     return <Unread failed={failed} />;
   }

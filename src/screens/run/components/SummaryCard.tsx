@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Card} from '../../../components/Card';
 import {Note} from '../../../components/Notice';
 import {RunFigures} from '../../../components/RunFigures';
@@ -7,13 +8,7 @@ import {inline, sentence, spokenRun} from '../../../i18n/phrases';
 import {useTexts} from '../../../i18n/texts';
 import type {CountedRun} from '../../../models/history';
 
-export function SummaryCard({
-  run,
-  isLeftOut,
-}: {
-  run: CountedRun;
-  isLeftOut: boolean;
-}) {
+export const SummaryCard = memo(function Summary({run}: {run: CountedRun}) {
   const texts = useTexts();
   const {t, format, spoken} = texts;
   const date = format.date(run.day, 'weekdayDate');
@@ -34,9 +29,8 @@ export function SummaryCard({
         <TileTitle title={date} caption={time} opens={false} />
         <RunFigures run={run} />
       </Tile>
-      {isLeftOut ? <Note warning text={t('count.isLeftOut')} /> : null}
       {run.overlaps ? <Note text={t('common.overlaps')} /> : null}
       {run.paceSecPerKm === null ? <Note text={t('count.noPace')} /> : null}
     </Card>
   );
-}
+});

@@ -5,6 +5,7 @@ import Svg, {Defs, G, LinearGradient, Rect, Stop, Text} from 'react-native-svg';
 import {GRADIENT_STOPS} from '../../../components/Backdrop';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Later} from '../../../components/Later';
 import {Caption} from '../../../components/Text';
 import {useImageSharing} from '../../../hooks/media';
 import {sentence} from '../../../i18n/phrases';
@@ -78,7 +79,9 @@ export function Poster({
         role="img"
         aria-label={description}
         className="overflow-hidden rounded-xl">
-        <View className="pointer-events-none absolute -z-10">{behind}</View>
+        <View className="pointer-events-none absolute -z-10">
+          <Later>{behind}</Later>
+        </View>
         <Svg
           ref={image}
           width={width}

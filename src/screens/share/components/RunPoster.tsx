@@ -1,12 +1,11 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {G, Image, Rect} from 'react-native-svg';
-import {useTrack} from '../../../hooks/details';
+import {useRouteDrawing} from '../../../hooks/details';
 import {useRouteMap} from '../../../hooks/media';
 import {useTexts} from '../../../i18n/texts';
 import {RouteLines} from '../../../lib/map/BlankMap';
 import type {CountedRun} from '../../../models/history';
 import {isoOfDay} from '../../../stats/calendar';
-import {drawingOf} from '../../../stats/route/drawing';
 import {regionOf} from '../../../stats/route/region';
 import {usePalette} from '../../../themes/palette';
 import {Unread} from '../../shared/ReadStates';
@@ -17,12 +16,12 @@ export function RunPoster({run}: {run: CountedRun}) {
   const {t, format} = useTexts();
   const {roles, paceBands} = usePalette();
   const RouteMap = useRouteMap();
-  const {value: track, failed} = useTrack(run);
-  const stretches = useMemo(() => track && drawingOf(track).stretches, [track]);
+  const {value: drawing, failed} = useRouteDrawing(run);
   const [mapPng, setMapPng] = useState<string>();
-  if (!stretches) {
+  if (!drawing) {
     return <Unread failed={failed} />;
   }
+  const {stretches} = drawing;
   const region = regionOf(stretches);
   return (
     <Poster
