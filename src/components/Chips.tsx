@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 import {Text} from './Text';
 
@@ -8,6 +9,35 @@ interface Props<T> {
   nameOf: (option: T) => string;
   onChoose: (option: T) => void;
 }
+
+interface ChipProps<T> extends Pick<Props<T>, 'onChoose'> {
+  option: T;
+  name: string;
+  isChosen: boolean;
+}
+
+function ChipView<T>({option, name, isChosen, onChoose}: ChipProps<T>) {
+  return (
+    // The target is taller than the chip that it shows.
+    <Pressable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChoose(option)}
+      className="min-h-11 min-w-11 max-w-full grow justify-center py-1 active:opacity-60">
+      <View
+        className={`rounded-xl px-2.5 py-2 ${isChosen ? 'bg-accent' : 'bg-page'}`}>
+        <Text
+          size="caption"
+          strong={isChosen}
+          tone={isChosen ? 'onAccent' : 'text'}
+          className="text-center">
+          {name}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+const Chip = memo(ChipView) as typeof ChipView;
 
 export function Chips<T extends string>({
   label,
@@ -22,24 +52,13 @@ export function Chips<T extends string>({
       aria-label={label}
       className="flex-row flex-wrap gap-x-1.5">
       {options.map(option => (
-        // The target is taller than the chip that it shows.
-        <Pressable
+        <Chip
           key={option}
-          role="radio"
-          aria-checked={option === chosen}
-          onPress={() => onChoose(option)}
-          className="min-h-11 min-w-11 max-w-full grow justify-center py-1 active:opacity-60">
-          <View
-            className={`rounded-xl px-2.5 py-2 ${option === chosen ? 'bg-accent' : 'bg-page'}`}>
-            <Text
-              size="caption"
-              strong={option === chosen}
-              tone={option === chosen ? 'onAccent' : 'text'}
-              className="text-center">
-              {nameOf(option)}
-            </Text>
-          </View>
-        </Pressable>
+          option={option}
+          name={nameOf(option)}
+          isChosen={option === chosen}
+          onChoose={onChoose}
+        />
       ))}
     </View>
   );

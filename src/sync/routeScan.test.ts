@@ -106,3 +106,25 @@ test('a locked store ends the scan early', async () => {
   expect(status()).toBe('incomplete');
   expect(getRoute.mock.calls.length).toBeLessThan(30);
 });
+
+test('a late answer to an earlier scan does not undo what the present one found', async () => {
+  const [workout, ...others] = history(4);
+  const {scan, getRoute, status, fiveKm} = scanOf([workout, ...others]);
+  const answerAfter = ms => async id => {
+    await new Promise(resolve => setTimeout(resolve, ms));
+    return straightRoute(
+      [workout, ...others].find(run => run.id === id),
+      undefined,
+      60,
+    );
+  };
+  getRoute.mockImplementationOnce(answerAfter(500));
+  scan.follow(counted([{...workout, hasRoute: false}]));
+  await wait(100);
+  getRoute.mockImplementation(id =>
+    answerAfter(id === workout.id ? 0 : 1000)(id),
+  );
+  scan.follow(counted([workout, ...others]));
+  await wait(5000);
+  expect([status(), fiveKm()]).toEqual(['complete', 1500]);
+});

@@ -29,8 +29,11 @@ const REPORT_EVERY_MS = 400;
 // A route is saved after its workout, and can be replaced soon after.
 const SETTLES_AFTER_MS = 2 * DAY_MS;
 
-/** Changes whenever something that the run's efforts depend on does. */
-const keyOf = (run: CountedRun) => `${run.id} ${run.hasRoute} ${run.distanceM}`;
+/** What a route gave, with the run's figures that it depends on. */
+interface Finding extends Pick<CountedRun, 'hasRoute' | 'distanceM'> {
+  efforts: Omit<Effort, 'run'>[];
+  isSettled: boolean;
+}
 
 /** Finds the distance bests a few routes at a time, and keeps only the results, in memory. */
 export function createRouteScan(health: HealthSource) {
@@ -40,11 +43,15 @@ export function createRouteScan(health: HealthSource) {
     done: 0,
     total: 0,
   });
-  const known = new Map<
-    string,
-    {efforts: Omit<Effort, 'run'>[]; isSettled: boolean}
-  >();
+  const known = new Map<string, Finding>();
   let wanted: readonly CountedRun[] | null = null;
+
+  function findingFor({id, hasRoute, distanceM}: CountedRun) {
+    const finding = known.get(id);
+    return finding?.hasRoute === hasRoute && finding.distanceM === distanceM
+      ? finding
+      : undefined;
+  }
 
   async function routeOf(run: CountedRun) {
     for (let tries = 1; ; tries++) {
@@ -66,11 +73,12 @@ export function createRouteScan(health: HealthSource) {
     const takeTurn = createPacer();
     await takeTurn();
     const order = scanOrder(runs);
+    await takeTurn();
     const remembered = (run: CountedRun) =>
-      (known.get(keyOf(run))?.efforts ?? []).map(effort => ({...effort, run}));
+      (findingFor(run)?.efforts ?? []).map(effort => ({...effort, run}));
     // A run that is read again keeps its last efforts until that read succeeds.
-    const queue = order.filter(run => !known.get(keyOf(run))?.isSettled);
-    const unread = new Set(order.filter(run => !known.has(keyOf(run))));
+    const queue = order.filter(run => !findingFor(run)?.isSettled);
+    const unread = new Set(order.filter(run => !findingFor(run)));
     let found = order.flatMap(remembered);
     let next = 0;
     let failuresInARow = 0;
@@ -100,12 +108,15 @@ export function createRouteScan(health: HealthSource) {
         await takeTurn();
         const points = await routeOf(run);
         failuresInARow = points ? 0 : failuresInARow + 1;
-        if (points) {
-          await takeTurn();
+        await takeTurn();
+        // A newer scan may have read this route since.
+        if (points && wanted === runs) {
           const efforts = effortsOf(run, points);
           found.push(...efforts);
           unread.delete(run);
-          known.set(keyOf(run), {
+          known.set(run.id, {
+            hasRoute: run.hasRoute,
+            distanceM: run.distanceM,
             efforts: efforts.map(({distanceM, timeSec, scaled}) => ({
               distanceM,
               timeSec,

@@ -1,9 +1,12 @@
 import {
+  createContext,
   memo,
   useCallback,
+  useContext,
   useMemo,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import {FlatList, View} from 'react-native';
 import {useIsLater} from '../../components/Later';
@@ -60,12 +63,20 @@ function linesOf<T>(sections: readonly Section<T>[]): Line<T>[] {
     .reverse();
 }
 
-/** A virtualised list with one card per section, below the cards given as children, which paint first. */
-export function CardList<T>({
-  sections,
-  renderRow,
-  children,
-}: PropsWithChildren<Props<T>>) {
+// The cards reach the header through this, so that the list need not render again with them.
+const CardsContext = createContext<ReactNode>(null);
+
+// The empty last child makes a gap below the cards only when there is a card.
+const Header = () => (
+  <View className="gap-3">
+    <StorageNotices />
+    <HealthNotices />
+    {useContext(CardsContext)}
+    <View />
+  </View>
+);
+
+function ListView<T>({sections, renderRow}: Props<T>) {
   const isLater = useIsLater();
   const lines = useMemo(
     () => (isLater ? linesOf(sections) : []),
@@ -80,26 +91,20 @@ export function CardList<T>({
       {...useScrolling<FlatList>()}
       data={lines}
       renderItem={renderItem}
-      // Keeps the rows from rendering again with the header. React Native's types lack it.
-      {...{strictMode: true}}
       initialNumToRender={7}
       maxToRenderPerBatch={5}
       windowSize={5}
-      ListHeaderComponent={
-        <Header>
-          <StorageNotices />
-          <HealthNotices />
-          {children}
-        </Header>
-      }
+      ListHeaderComponent={Header}
     />
   );
 }
+const StableList = memo(ListView) as typeof ListView;
 
-// The empty last child makes a gap below the cards only when there is a card.
-const Header = ({children}: PropsWithChildren) => (
-  <View className="gap-3">
-    {children}
-    <View />
-  </View>
-);
+/** A virtualised list with one card per section, below the cards given as children, which paint first. */
+export function CardList<T>({children, ...list}: PropsWithChildren<Props<T>>) {
+  return (
+    <CardsContext value={children}>
+      <StableList {...list} />
+    </CardsContext>
+  );
+}

@@ -14,18 +14,18 @@ export interface CountExplanation {
 
 /** Every workout is a counted run, a left-out run or one of these copies. Oldest first. */
 export function explainCount({runs, leftOut}: History): CountExplanation {
-  const copies = new Map<Run, Copy>();
-  for (const kept of [...runs, ...leftOut]) {
-    for (const {workout, reason} of kept.dropped) {
-      if (!copies.has(workout)) {
-        copies.set(workout, {workout, reason, kept});
+  const copies: Copy[] = [];
+  // A plain copy has one run; any other workout can be dropped for several.
+  const listed = new Set<Run>();
+  runs.concat(leftOut).forEach(kept =>
+    kept.dropped.forEach(({workout, reason}) => {
+      if (reason === 'copy' || (!listed.has(workout) && listed.add(workout))) {
+        copies.push({workout, reason, kept});
       }
-    }
-  }
+    }),
+  );
   return {
-    copies: [...copies.values()].sort(
-      (a, b) => a.workout.start - b.workout.start,
-    ),
+    copies: copies.sort((a, b) => a.workout.start - b.workout.start),
     overlapping: runs.filter(run => run.overlaps),
     withoutPace: runs.filter(run => run.paceSecPerKm === null),
   };
