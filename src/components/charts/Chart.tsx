@@ -83,7 +83,7 @@ export const Chart = memo(function ChartView({
       (model.x.to - model.x.from);
 
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <View
         accessible
         accessibilityRole="adjustable"

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -45,10 +45,12 @@ export function TouchArea({onTouch, zoom, valueAt}: Props) {
     onUpdate: ({scale}) => zoom?.onChange(scale),
   });
   return (
-    <GestureDetector
-      gesture={useCompetingGestures(pinch, drag, tap)}
-      touchAction="pan-y">
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
-    </GestureDetector>
+    <View className="absolute inset-0">
+      <GestureDetector
+        gesture={useCompetingGestures(pinch, drag, tap)}
+        touchAction="pan-y">
+        <View collapsable={false} className="flex-1" />
+      </GestureDetector>
+    </View>
   );
 }

@@ -52,7 +52,7 @@ function Charts({figures, opened}: {figures: Figures; opened: DayRange}) {
   }
 
   return (
-    <RunList {...listed}>
+    <RunList {...listed} firstRows={1}>
       <Card>
         <Chips
           label={t('charts.view')}

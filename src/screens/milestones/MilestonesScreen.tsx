@@ -17,8 +17,6 @@ import {CardList} from '../shared/CardList';
 import {Page} from '../shared/Page';
 import {WithFigures} from '../shared/WithFigures';
 
-const FIRST_ROWS = 2;
-
 function Timeline({figures: {milestones, periods}}: {figures: Figures}) {
   const {t, format} = useTexts();
   const open = useOpen();
@@ -40,11 +38,8 @@ function Timeline({figures: {milestones, periods}}: {figures: Figures}) {
     ),
     [open],
   );
-  const rows = next.map(step => (
-    <NextMilestoneRow key={step.kind} next={step} />
-  ));
   return (
-    <CardList sections={sections} renderRow={renderRow}>
+    <CardList sections={sections} renderRow={renderRow} firstRows={1}>
       <Card>
         <Row
           leading={<IconBadge glyph={MILESTONE_GLYPHS.weekStreak} />}
@@ -56,8 +51,11 @@ function Timeline({figures: {milestones, periods}}: {figures: Figures}) {
         />
       </Card>
       <Card title={t('milestones.nextUp')}>
-        {rows.slice(0, FIRST_ROWS)}
-        <Later>{rows.slice(FIRST_ROWS)}</Later>
+        <Later>
+          {next.map(step => (
+            <NextMilestoneRow key={step.kind} next={step} />
+          ))}
+        </Later>
       </Card>
     </CardList>
   );

@@ -26,6 +26,8 @@ interface Props<T> {
   sections: readonly Section<T>[];
   /** Keep it stable, or every row renders again. */
   renderRow: (item: T) => ReactElement;
+  /** How many rows are in view at first. */
+  firstRows?: number;
 }
 
 interface Line<T> {
@@ -76,7 +78,7 @@ const Header = () => (
   </View>
 );
 
-function ListView<T>({sections, renderRow}: Props<T>) {
+function ListView<T>({sections, renderRow, firstRows = 7}: Props<T>) {
   const isLater = useIsLater();
   const lines = useMemo(
     () => (isLater ? linesOf(sections) : []),
@@ -91,7 +93,7 @@ function ListView<T>({sections, renderRow}: Props<T>) {
       {...useScrolling<FlatList>()}
       data={lines}
       renderItem={renderItem}
-      initialNumToRender={7}
+      initialNumToRender={firstRows}
       maxToRenderPerBatch={5}
       windowSize={5}
       ListHeaderComponent={Header}

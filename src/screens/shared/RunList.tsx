@@ -13,11 +13,12 @@ import {CardList, type Section} from './CardList';
 export function RunList({
   runs,
   within,
-  children,
+  ...rest
 }: PropsWithChildren<{
   runs: readonly CountedRun[];
   /** The days that the runs were chosen from; a month that they cut is titled by its dates. */
   within?: DayRange;
+  firstRows?: number;
 }>) {
   const {format} = useTexts();
   const open = useOpen();
@@ -41,9 +42,5 @@ export function RunList({
     (run: CountedRun) => <RunRow run={run} onOpen={open.run} />,
     [open],
   );
-  return (
-    <CardList sections={sections} renderRow={renderRow}>
-      {children}
-    </CardList>
-  );
+  return <CardList sections={sections} renderRow={renderRow} {...rest} />;
 }

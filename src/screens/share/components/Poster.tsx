@@ -113,7 +113,9 @@ export function Poster({
           <Text {...large} fontSize={38} x={LEFT} y={88}>
             {distance}
           </Text>
-          <G transform={`translate(${LEFT} 106)`}>{children}</G>
+          <G transform={`translate(${LEFT} 106)`}>
+            <Later>{children}</Later>
+          </G>
           {stats.map(({label, value}, index) => (
             <G
               key={label}
