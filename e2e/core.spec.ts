@@ -126,6 +126,7 @@ test('the count is explained, and a left-out run stays out until it is taken bac
 
   await phone.tap('Mon, 4 Jan 2027');
   await phone.tap('Leave this run out');
+  await expect(phone.text('Left-out run')).toBeVisible();
   await phone.tap('Back');
   await expect(
     phone.text('9 workouts in Health, 1 copy, 1 left out, 7 runs'),

@@ -166,6 +166,40 @@ test('storage holds no health data, apart from the ids of left-out runs', async 
   });
 });
 
+describe('a goal form with something typed', () => {
+  async function typedForm() {
+    const {runtime} = await openApp({runs: [aRun('2027-01-05T07:00', 10)]});
+    await tap('Goals');
+    await tap('Add distance goal');
+    fireEvent.changeText(screen.getByLabelText('Target (km)'), '800');
+    await settle(50);
+    return () => runtime.store.getState().saved.goals.distance;
+  }
+
+  test('saves once when Save is pressed twice, and Overview follows', async () => {
+    const goals = await typedForm();
+    const save = screen.getByLabelText('Save');
+    fireEvent.press(save);
+    fireEvent.press(save);
+    await settle();
+    expect(goals().map(goal => goal.targetKm)).toEqual([800]);
+    expect(screen.queryByLabelText('Target (km)')).toBeNull();
+    await tap('Overview');
+    expect(spokenValue(/^800.km in 2027/)).toContain('10.00 of 800 kilometres');
+  });
+
+  test('asks each time before it is left', async () => {
+    const goals = await typedForm();
+    await tap('Back');
+    await tap('Keep editing');
+    expect(screen.getByLabelText('Target (km)').props.value).toBe('800');
+    await tap('Back');
+    await tap('Discard');
+    expect(screen.queryByLabelText('Target (km)')).toBeNull();
+    expect(goals()).toEqual([]);
+  });
+});
+
 describe('with every call failing, hanging or answering late at random', () => {
   const HEALTH_CALLS = [
     'wasAsked',

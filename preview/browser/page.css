@@ -21,11 +21,6 @@ body,
   scrollbar-width: none;
 }
 
-/* As on a phone, a tap selects no text. */
-#root {
-  user-select: none;
-}
-
 /* As on a phone, a screen is laid out by itself, and keeps its layout behind another. */
 #root main {
   contain: strict;

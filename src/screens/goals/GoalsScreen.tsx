@@ -70,7 +70,12 @@ export function GoalsScreen() {
           </Message>
         ) : null}
         <Later>
-          {figures ? <AutoGoalsCard runs={figures.history.runs} /> : null}
+          {figures ? (
+            <AutoGoalsCard
+              runs={figures.history.runs}
+              dismissed={goals.dismissed}
+            />
+          ) : null}
         </Later>
       </Cards>
     </Backdrop>

@@ -13,6 +13,8 @@ import {usePalette, type Palette} from '../../../themes/palette';
 
 // With five colours, each of twenty years has a look of its own.
 const DASHES = [undefined, '7 5', '0.1 5', '9 5 0.1 5'];
+// In days: a few pixels, and it lands on a year's last day. The readout is exact for every day.
+const EARLIER_YEARS_STEP = 5;
 
 function comparisonOf(
   {history, now}: Figures,
@@ -22,11 +24,16 @@ function comparisonOf(
   const {t, format, spoken} = texts;
   const years = cumulativeByYear(history.runs, now.today).reverse();
   const xOf = (date: number) => COMMON_YEAR.first + date + 1;
+  const pointsOf = (metres: number[], step: number) =>
+    Array.from({length: Math.ceil(metres.length / step)}, (_, index) => ({
+      x: xOf(index * step),
+      y: metres[index * step]!,
+    }));
   const legend = years.map(({year, metres}, age) => ({
     label: String(year),
     series: {
       shape: 'line',
-      points: metres.map((y, date) => ({x: xOf(date), y})),
+      points: pointsOf(metres, age === 0 ? 1 : EARLIER_YEARS_STEP),
       color: palette.series[age % palette.series.length]!,
       dash: DASHES[age % DASHES.length],
       width: age === 0 ? 3.5 : 2,

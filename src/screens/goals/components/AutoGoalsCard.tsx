@@ -2,6 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {RoundButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -10,7 +11,7 @@ import {Note} from '../../../components/Notice';
 import {Bar} from '../../../components/Progress';
 import {Row} from '../../../components/Row';
 import {useBests} from '../../../hooks/bests';
-import {useGoalChanges, useGoals} from '../../../hooks/goals';
+import {useGoalChanges} from '../../../hooks/goals';
 import {autoGoalTexts} from '../../../i18n/goalPhrases';
 import {aloud} from '../../../i18n/phrases';
 import {useTexts} from '../../../i18n/texts';
@@ -20,7 +21,12 @@ import {RetryButton} from '../../shared/Notices';
 
 const GLYPHS = {totalKm: Globe, longestRun: Route, fastestTime: Timer};
 
-export function AutoGoalsCard({runs}: {runs: readonly CountedRun[]}) {
+interface Props {
+  runs: readonly CountedRun[];
+  dismissed: readonly string[];
+}
+
+export const AutoGoalsCard = memo(function AutoGoals({runs, dismissed}: Props) {
   const texts = useTexts();
   const {t} = texts;
   const {dismiss} = useGoalChanges();
@@ -29,7 +35,7 @@ export function AutoGoalsCard({runs}: {runs: readonly CountedRun[]}) {
   const goals = autoGoalsOf(
     runs,
     status === 'complete' ? bests : [],
-    useGoals().dismissed,
+    dismissed,
   );
   return goals.length === 0 ? null : (
     <Card title={t('goals.auto.title')}>
@@ -65,4 +71,4 @@ export function AutoGoalsCard({runs}: {runs: readonly CountedRun[]}) {
       ) : null}
     </Card>
   );
-}
+});
