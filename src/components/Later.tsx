@@ -8,6 +8,12 @@ export function useIsLater(): boolean {
 }
 
 /** For all but the top of a screen: it first renders after the first paint, and never holds that up. */
-export function Later({children}: {children: ReactNode}) {
-  return useIsLater() ? children : null;
+export function Later({
+  children,
+  meanwhile,
+}: {
+  children: ReactNode;
+  meanwhile?: ReactNode;
+}) {
+  return useIsLater() ? children : meanwhile;
 }

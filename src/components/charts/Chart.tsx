@@ -107,16 +107,14 @@ export const Chart = memo(function ChartView({
           <TouchArea onTouch={touch} zoom={zoom} valueAt={valueAt} />
         </Later>
       </View>
-      <View className="min-h-11 gap-2">
-        <Later>
-          {model.legend ? <Legend entries={model.legend} /> : null}
-          <Readout
-            reading={reading}
-            hint={model.hint ?? t('common.chart.hint')}
-            onStep={step}
-          />
-        </Later>
-      </View>
+      <Later meanwhile={<View className="h-11" />}>
+        {model.legend ? <Legend entries={model.legend} /> : null}
+        <Readout
+          reading={reading}
+          hint={model.hint ?? t('common.chart.hint')}
+          onStep={step}
+        />
+      </Later>
     </View>
   );
 });
