@@ -29,6 +29,6 @@ export interface Snapshot {
   version: number;
   language: Language;
   updatedAt: Instant;
-  /** Oldest first, never empty. */
+  /** Oldest first. Empty while Health shows no workout, which takes the old figures away. */
   entries: SnapshotEntry[];
 }

@@ -162,16 +162,45 @@ test.each([
   ['unasked', {asked: false}],
   ['refused', {refused: HEALTH_TYPES}],
   ['hiding its workouts', {refused: ['workouts']}],
-  ['failing', {failing: true}],
 ])(
   'a store that is %s is never published as zero',
   async (_name, conditions) => {
     const {device, dispatch} = await launched({conditions});
     dispatch(changes.distanceGoalSaved(YEAR_GOAL));
     await wait();
-    expect(device.snapshots.pushed).toEqual([]);
+    expect(device.snapshots.pushed.flatMap(({entries}) => entries)).toEqual([]);
   },
 );
+
+test.each([
+  ['all access', HEALTH_TYPES],
+  ['access to workouts', ['workouts']],
+])(
+  'withdrawing %s takes figures and goals off the widgets until it is back',
+  async (_name, refused) => {
+    const {device, dispatch} = await launched();
+    dispatch(changes.distanceGoalSaved(YEAR_GOAL));
+    await wait();
+    const {entries} = device.published();
+
+    device.health.conditions.refused = refused;
+    device.foreground();
+    await wait();
+    expect(device.published().entries).toEqual([]);
+
+    device.health.conditions.refused = [];
+    device.foreground();
+    await wait();
+    expect(device.published().entries).toEqual(entries);
+  },
+);
+
+test('a read that fails at launch leaves the widgets as they are', async () => {
+  const {device, dispatch} = await launched({conditions: {failing: true}});
+  dispatch(changes.distanceGoalSaved(YEAR_GOAL));
+  await wait();
+  expect(device.snapshots.pushed).toEqual([]);
+});
 
 test('nothing is published until storage has loaded, as it may hold left-out runs', async () => {
   const storage = memoryStorage();

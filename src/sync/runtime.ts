@@ -32,12 +32,11 @@ export function startRuntime(services: Services) {
   }
 
   const publish = oneAtATime(async () => {
-    const figures = knownFigures();
     const reading = queryClient.getQueryData(query.queryKey);
-    if (figures && reading && isStorageLoaded()) {
+    if (reading && isStorageLoaded()) {
       const {goals} = store.getState().saved;
       const snapshot = snapshotOf(
-        figures,
+        knownFigures(),
         goals,
         reading.readAt.instant,
         currentTexts(),

@@ -81,24 +81,25 @@ function entryAt(
 }
 
 /** One entry for now, and one for each coming end of this week, month and year. */
-export function snapshotOf(
-  figures: Figures,
-  goals: Goals,
-  readAt: Instant,
-  texts: Texts,
-): Snapshot {
+function entriesOf(figures: Figures, goals: Goals, texts: Texts) {
   const {now} = figures;
   const nextStarts = new Set(
     PERIOD_UNITS.map(unit => periodOf(unit, now.today, 1).first),
   );
   // The first entry dates from midnight, so that a read which finds nothing new changes nothing.
-  const moments = [now.today, ...[...nextStarts].sort((a, b) => a - b)].map(
-    day => momentAt(instantOf(day * DAY_MS, now.zone), now.zone),
-  );
-  return {
-    version: SNAPSHOT_VERSION,
-    language: texts.language,
-    updatedAt: readAt,
-    entries: moments.map(moment => entryAt(moment, figures, goals, texts)),
-  };
+  return [now.today, ...[...nextStarts].sort((a, b) => a - b)]
+    .map(day => momentAt(instantOf(day * DAY_MS, now.zone), now.zone))
+    .map(moment => entryAt(moment, figures, goals, texts));
 }
+
+export const snapshotOf = (
+  figures: Figures | null,
+  goals: Goals,
+  readAt: Instant,
+  texts: Texts,
+): Snapshot => ({
+  version: SNAPSHOT_VERSION,
+  language: texts.language,
+  updatedAt: readAt,
+  entries: figures ? entriesOf(figures, goals, texts) : [],
+});
