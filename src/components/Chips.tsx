@@ -24,16 +24,13 @@ function ChipView<T>({option, name, isChosen, onChoose}: ChipProps<T>) {
       aria-checked={isChosen}
       onPress={() => onChoose(option)}
       className="min-h-11 min-w-11 max-w-full grow justify-center py-1 active:opacity-60">
-      <View
-        className={`rounded-xl px-2.5 py-2 ${isChosen ? 'bg-accent' : 'bg-page'}`}>
-        <Text
-          size="caption"
-          strong={isChosen}
-          tone={isChosen ? 'onAccent' : 'text'}
-          className="text-center">
-          {name}
-        </Text>
-      </View>
+      <Text
+        size="caption"
+        strong={isChosen}
+        tone={isChosen ? 'onAccent' : 'text'}
+        className={`overflow-hidden rounded-xl px-2.5 py-2 text-center ${isChosen ? 'bg-accent' : 'bg-page'}`}>
+        {name}
+      </Text>
     </Pressable>
   );
 }
